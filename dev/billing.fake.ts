@@ -1,0 +1,97 @@
+import {
+  PRODUCT_IDS,
+  type Billing,
+  type Product,
+  type ProductId,
+  type PurchaseResult,
+  type StoreEntitlement,
+} from '../src/services/Billing';
+import { ServiceError } from '../src/services/ServiceError';
+import type { Foreground } from './phone/foreground';
+import { createEmitter, type PhoneContext } from './phone/PhoneContext';
+
+export const BILLING_MODES = [
+  'succeed',
+  'cancelled',
+  'slow',
+  'offline',
+  'refused',
+  'pending',
+] as const;
+export type BillingMode = (typeof BILLING_MODES)[number];
+
+export const SLOW_REPLY_MS = 3000;
+
+const PRODUCTS: Product[] = [
+  { id: PRODUCT_IDS.yearly, formattedPrice: '€4.99' },
+  { id: PRODUCT_IDS.lifetime, formattedPrice: '€12.99' },
+];
+
+/** The store account. Its purchases survive clearing the launcher's data. */
+export function createFakeBilling(context: PhoneContext, foreground: Foreground) {
+  const settlements = createEmitter();
+  const state = context.createState('billing', {
+    mode: 'succeed' as BillingMode,
+    purchasedProductIds: [] as ProductId[],
+    pendingProductIds: [] as ProductId[],
+  });
+  let requestCount = 0;
+
+  function getEntitlement(): StoreEntitlement {
+    return {
+      purchasedProductIds: [...state.purchasedProductIds],
+      pendingProductIds: [...state.pendingProductIds],
+    };
+  }
+
+  async function contactStore<Reply>(createReply: () => Reply): Promise<Reply> {
+    requestCount += 1;
+    if (state.mode === 'offline') throw new ServiceError('UNAVAILABLE', 'The store is unreachable');
+    if (state.mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_REPLY_MS));
+    return createReply();
+  }
+
+  function completePurchase(productId: ProductId): PurchaseResult {
+    if (state.mode === 'cancelled' || state.mode === 'refused') return { status: state.mode };
+    if (![...state.purchasedProductIds, ...state.pendingProductIds].includes(productId)) {
+      state[state.mode === 'pending' ? 'pendingProductIds' : 'purchasedProductIds'].push(productId);
+    }
+    return { status: 'completed', entitlement: getEntitlement() };
+  }
+
+  const service: Billing = {
+    getProducts: () => contactStore(() => PRODUCTS),
+
+    purchase: (productId) =>
+      contactStore(() => {
+        // The store's purchase sheet is an activity of its own.
+        const resumeLauncher = foreground.pauseLauncher();
+        const result = completePurchase(productId);
+        resumeLauncher();
+        return result;
+      }),
+
+    restore: () => contactStore(getEntitlement),
+    currentEntitlement: () => contactStore(getEntitlement),
+    subscribe: settlements.subscribe,
+  };
+
+  const controls = {
+    getMode: () => state.mode,
+    setMode: (mode: BillingMode) => context.updateState(state, { mode }),
+    getRequestCount: () => requestCount,
+    getEntitlement,
+
+    /** Changes the account with no event: a purchase on another phone, an expiry or a refund. */
+    setPurchasedProducts: (productIds: readonly ProductId[]) =>
+      context.updateState(state, { purchasedProductIds: [...productIds] }),
+
+    settlePendingPurchases(outcome: 'paid' | 'declined'): void {
+      if (outcome === 'paid') state.purchasedProductIds.push(...state.pendingProductIds);
+      context.updateState(state, { pendingProductIds: [] });
+      settlements.emit();
+    },
+  };
+
+  return { service, controls };
+}
