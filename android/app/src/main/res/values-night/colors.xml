@@ -1,0 +1,3 @@
+<resources>
+  <color name="accent">@color/logo_accent</color>
+</resources>

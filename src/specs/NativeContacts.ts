@@ -1,0 +1,10 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+type PickedContact = { name: string; phoneNumber: string };
+
+export interface Spec extends TurboModule {
+  pickContact(): Promise<PickedContact | null>;
+  findPhotoUri(phoneNumber: string): Promise<string | null>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyContacts');

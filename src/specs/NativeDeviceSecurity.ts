@@ -1,0 +1,10 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+export interface Spec extends TurboModule {
+  createUuid(): string;
+  createSalt(): Promise<string>;
+  derivePasskeyHash(passkey: string, saltHex: string, iterationCount: number): Promise<string>;
+  confirmScreenLock(title: string): Promise<'confirmed' | 'cancelled' | 'noScreenLock'>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyDeviceSecurity');

@@ -1,0 +1,12 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+type LinkHandler = { packageName: string; isBrowser: boolean };
+
+export interface Spec extends TurboModule {
+  findHandlers(uri: string): Promise<LinkHandler[]>;
+  openLink(uri: string, packageName: string | null): Promise<void>;
+  placeCall(phoneNumber: string): Promise<void>;
+  openDialer(phoneNumber: string): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyLinks');

@@ -1,0 +1,14 @@
+import {
+  codegenNativeComponent,
+  type CodegenTypes,
+  type HostComponent,
+  type ViewProps,
+} from 'react-native';
+
+export interface NativeProps extends ViewProps {
+  widgetId: CodegenTypes.Int32;
+}
+
+export default codegenNativeComponent<NativeProps>(
+  'NinekeyWidgetView',
+) as HostComponent<NativeProps>;
