@@ -1,4 +1,5 @@
-import { getPinyinByOffset, transliterateText } from './transliteration';
+import { getPinyinByOffset } from './pinyin';
+import { transliterateText } from './transliteration';
 
 /** A `joiner` (an apostrophe or an invisible format character) is dropped without ending a word. */
 export type CharacterKind =
