@@ -1,7 +1,7 @@
 import type { EncodedLabel } from './t9';
 
 /** The length of the longest key. A longer input filters the matches of its first digits. */
-const MAX_PREFIX_LENGTH = 3;
+const MAX_PREFIX_LENGTH = 4;
 
 /** The digit strings that find one item: an input matches when it is a prefix of one of them. */
 export interface ItemCodes {

@@ -58,6 +58,9 @@ export function rankTopMatches<Item extends RankedItem>(
   for (let matchIndex = 0; matchIndex < matches.length; matchIndex++) {
     const match = matches[matchIndex]!;
     const item = items[match.itemIndex]!;
+    // Decay only lowers a score, so this bound rejects most matches without computing it.
+    const maxScore = item.launchCount + (match.isFirstWordMatch ? FIRST_WORD_BONUS : 0);
+    if (maxScore <= cutoffScore && item.pinnedSlot === null) continue;
     const score = computeScore(item, match.isFirstWordMatch, options);
     if (score <= cutoffScore) continue;
 
