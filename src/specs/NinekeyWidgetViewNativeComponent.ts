@@ -1,14 +1,7 @@
-import {
-  codegenNativeComponent,
-  type CodegenTypes,
-  type HostComponent,
-  type ViewProps,
-} from 'react-native';
+import { codegenNativeComponent, type CodegenTypes, type ViewProps } from 'react-native';
 
 export interface NativeProps extends ViewProps {
   widgetId: CodegenTypes.Int32;
 }
 
-export default codegenNativeComponent<NativeProps>(
-  'NinekeyWidgetView',
-) as HostComponent<NativeProps>;
+export default codegenNativeComponent<NativeProps>('NinekeyWidgetView');
