@@ -27,13 +27,17 @@ const PRODUCTS: Product[] = [
   { id: PRODUCT_IDS.lifetime, formattedPrice: '€12.99' },
 ];
 
+interface BillingState extends StoreEntitlement {
+  mode: BillingMode;
+}
+
 /** The store account. Its purchases survive clearing the launcher's data. */
 export function createFakeBilling(context: PhoneContext, foreground: Foreground) {
   const settlements = createEmitter();
-  const state = context.createState('billing', {
-    mode: 'succeed' as BillingMode,
-    purchasedProductIds: [] as ProductId[],
-    pendingProductIds: [] as ProductId[],
+  const state = context.createState<BillingState>('billing', {
+    mode: 'succeed',
+    purchasedProductIds: [],
+    pendingProductIds: [],
   });
   let requestCount = 0;
 
@@ -62,15 +66,9 @@ export function createFakeBilling(context: PhoneContext, foreground: Foreground)
   const service: Billing = {
     getProducts: () => contactStore(() => PRODUCTS),
 
+    // The store's purchase sheet is an activity of its own.
     purchase: (productId) =>
-      contactStore(() => {
-        // The store's purchase sheet is an activity of its own.
-        const resumeLauncher = foreground.pauseLauncher();
-        const result = completePurchase(productId);
-        resumeLauncher();
-        return result;
-      }),
-
+      contactStore(() => foreground.runInBackground(() => completePurchase(productId))),
     restore: () => contactStore(getEntitlement),
     currentEntitlement: () => contactStore(getEntitlement),
     subscribe: settlements.subscribe,

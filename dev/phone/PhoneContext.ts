@@ -4,8 +4,8 @@ import type { Unsubscribe } from '../../src/services/Unsubscribe';
 export type PhoneState = Record<string, object>;
 
 export interface Emitter<Event> {
-  emit(event: Event): void;
-  subscribe(listener: (event: Event) => void): Unsubscribe;
+  emit: (event: Event) => void;
+  subscribe: (listener: (event: Event) => void) => Unsubscribe;
 }
 
 export function createEmitter<Event = void>(): Emitter<Event> {

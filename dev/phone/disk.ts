@@ -1,13 +1,19 @@
 import { ServiceError, type ServiceErrorCode } from '../../src/services/ServiceError';
 import type { PhoneContext } from './PhoneContext';
 
-export type StoreName = 'database' | 'keyValueStorage' | 'secureStorage';
+export const STORE_NAMES = ['database', 'keyValueStorage', 'secureStorage'] as const;
+export type StoreName = (typeof STORE_NAMES)[number];
+
+interface DiskState {
+  isFull: boolean;
+  unreadableStores: Partial<Record<StoreName, boolean>>;
+}
 
 /** The faults that the three stores share. A write is one transaction, `setItem` or `removeItem`. */
 export function createDisk(context: PhoneContext, killProcess: () => void) {
-  const state = context.createState('disk', {
+  const state = context.createState<DiskState>('disk', {
     isFull: false,
-    unreadableStores: {} as Partial<Record<StoreName, boolean>>,
+    unreadableStores: {},
   });
   let writeCount = 0;
   let writeFault: { writeNumber: number; effect: ServiceErrorCode | 'kill' } | null = null;

@@ -24,6 +24,20 @@ export function createForeground(context: PhoneContext) {
     if (isForeground() !== wasForeground) changes.emit(isForeground());
   }
 
+  /** Keeps the launcher in the background until the returned function is called. */
+  function pauseLauncher(): () => void {
+    updateState({ pauseCount: state.pauseCount + 1 });
+    return () => updateState({ pauseCount: state.pauseCount - 1 });
+  }
+
+  /** The user leaves the launcher, does `action` elsewhere, and returns. */
+  function runInBackground<Result>(action: () => Result): Result {
+    const resumeLauncher = pauseLauncher();
+    const result = action();
+    resumeLauncher();
+    return result;
+  }
+
   return {
     isForeground,
     subscribe: changes.subscribe,
@@ -31,12 +45,8 @@ export function createForeground(context: PhoneContext) {
     setOpenedApp: (openedApp: OpenedApp | null) => updateState({ openedApp }),
     isScreenLocked: () => state.isScreenLocked,
     setScreenLocked: (isScreenLocked: boolean) => updateState({ isScreenLocked }),
-
-    /** Keeps the launcher in the background until the returned function is called. */
-    pauseLauncher(): () => void {
-      updateState({ pauseCount: state.pauseCount + 1 });
-      return () => updateState({ pauseCount: state.pauseCount - 1 });
-    },
+    pauseLauncher,
+    runInBackground,
   };
 }
 

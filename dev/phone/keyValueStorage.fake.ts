@@ -7,7 +7,7 @@ export function createFakeKeyValueStorage(
   disk: Disk,
   storeName: 'keyValueStorage' | 'secureStorage',
 ) {
-  const state = context.createState(storeName, { values: {} as Record<string, string> });
+  const state = context.createState<{ values: Record<string, string> }>(storeName, { values: {} });
 
   const service: KeyValueStorage = {
     async getItem(key) {

@@ -55,15 +55,17 @@ export function createFakeLauncherWindow(
     getKeyboardHeight: () => keyboard.height,
     setKeyboardHeight,
 
+    runInBackground: foreground.runInBackground,
+
     /** Android pauses an activity before it delivers a new intent, even to the resumed one. */
     pressHome(): void {
       if (foreground.isScreenLocked()) return;
-      const resumeLauncher = foreground.pauseLauncher();
-      dialogs.cancelDialogs();
-      foreground.setOpenedApp(null);
-      setKeyboardHeight(0);
-      homePresses.emit();
-      resumeLauncher();
+      foreground.runInBackground(() => {
+        dialogs.cancelDialogs();
+        foreground.setOpenedApp(null);
+        setKeyboardHeight(0);
+        homePresses.emit();
+      });
     },
 
     /** Closes the top dialog, the opened app or the soft keyboard before the launcher sees it. */

@@ -26,6 +26,8 @@ export function createFakeMediaSessions(
   const hasAccess = () => permissions.controls.isGranted('notificationAccess');
   const getVisibleSessions = () => (hasAccess() ? state.sessions : []);
   const getPackageName = (appName: string) => packages.getPackage(appName).packageName;
+  const findSession = (packageName: string) =>
+    state.sessions.find((session) => session.packageName === packageName);
   const listOtherSessions = (packageName: string) =>
     state.sessions.filter((session) => session.packageName !== packageName);
 
@@ -54,12 +56,8 @@ export function createFakeMediaSessions(
     setSessions([published, ...listOtherSessions(session.packageName)]);
   }
 
-  function updateSession(packageName: string, update: SessionUpdate): void {
-    publishSession(getSession(packageName), update);
-  }
-
   function getSession(packageName: string): MediaSession {
-    const session = state.sessions.find((candidate) => candidate.packageName === packageName);
+    const session = findSession(packageName);
     if (!session) throw new ServiceError('NOT_FOUND', `${packageName} has no media session`);
     return session;
   }
@@ -93,7 +91,7 @@ export function createFakeMediaSessions(
   };
 
   const controls = {
-    listSessions: (): readonly MediaSession[] => state.sessions,
+    findSession: (appName: string) => findSession(getPackageName(appName)),
     getPositionMs: (appName: string) => getPositionMs(getSession(getPackageName(appName))),
 
     /** Plays the first sample track unless `track` says otherwise, and posts a media notification. */
@@ -120,7 +118,7 @@ export function createFakeMediaSessions(
 
     /** Seeks (`positionMs`), pauses (`playbackState`), or changes the speed or the track. */
     updatePlayback: (appName: string, update: SessionUpdate) =>
-      updateSession(getPackageName(appName), update),
+      publishSession(getSession(getPackageName(appName)), update),
 
     stopPlayback: (appName: string) => removeSession(getPackageName(appName)),
   };

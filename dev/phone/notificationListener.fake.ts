@@ -27,6 +27,12 @@ interface ActiveNotification {
   hasContentIntent: boolean;
 }
 
+interface ListenerState {
+  activeByKey: Record<string, ActiveNotification>;
+  nextId: number;
+  isBound: boolean;
+}
+
 const BURST_APP_COUNT = 12;
 
 export function createFakeNotificationListener(
@@ -37,8 +43,8 @@ export function createFakeNotificationListener(
   clock: FakeSystemClock,
 ) {
   const events = createEmitter<NotificationEvent>();
-  const state = context.createState('notifications', {
-    activeByKey: {} as Record<string, ActiveNotification>,
+  const state = context.createState<ListenerState>('notifications', {
+    activeByKey: {},
     nextId: 1,
     isBound: true,
   });

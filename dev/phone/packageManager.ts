@@ -128,6 +128,7 @@ export function createPackageManager(context: PhoneContext, definitions: readonl
   const controls = {
     listPackages: (): readonly InstalledPackage[] => state.packages,
     getApp: (name: string) => getMainActivity(getPackage(name)),
+    isInstalled: (name: string) => state.packages.some((installed) => installed.name === name),
     isSdCardMounted: () => state.isSdCardMounted,
     isWorkProfilePaused: () => state.isWorkProfilePaused,
 

@@ -31,6 +31,13 @@ const PROMPTS: Record<PermissionName, { title: string; message: string }> = {
   exactAlarms: { title: 'Alarms and reminders', message: 'Allow Ninekey to set alarms?' },
 };
 
+interface PermissionsState {
+  grants: PermissionGrants;
+  denialCounts: Partial<Record<PermissionName, number>>;
+  isRestricted: boolean;
+  hasRefusedRestrictedSetting: boolean;
+}
+
 export function createGrants(isGranted: boolean): PermissionGrants {
   return Object.fromEntries(PERMISSION_NAMES.map((name) => [name, isGranted])) as PermissionGrants;
 }
@@ -41,9 +48,9 @@ export function createFakePermissions(
   initialGrants?: Partial<PermissionGrants>,
 ) {
   const changes = createEmitter<PermissionName>();
-  const state = context.createState('permissions', {
+  const state = context.createState<PermissionsState>('permissions', {
     grants: { ...createGrants(true), ...initialGrants },
-    denialCounts: {} as Partial<Record<PermissionName, number>>,
+    denialCounts: {},
     isRestricted: false,
     hasRefusedRestrictedSetting: false,
   });

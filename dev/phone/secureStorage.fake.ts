@@ -12,11 +12,16 @@ import { isConfirmed, type SystemDialogs } from './systemDialogs';
 export const BIOMETRY_MODES = ['enrolled', 'unavailable', 'silentFallback'] as const;
 export type BiometryMode = (typeof BIOMETRY_MODES)[number];
 
+interface BiometryState {
+  mode: BiometryMode;
+  sentinel: { isProtected: boolean } | null;
+}
+
 export function createFakeSecureStorage(context: PhoneContext, disk: Disk, dialogs: SystemDialogs) {
   const values = createFakeKeyValueStorage(context, disk, 'secureStorage');
-  const state = context.createState('biometry', {
-    mode: 'enrolled' as BiometryMode,
-    sentinel: null as { isProtected: boolean } | null,
+  const state = context.createState<BiometryState>('biometry', {
+    mode: 'enrolled',
+    sentinel: null,
   });
 
   async function authenticate(

@@ -22,7 +22,7 @@ export function createFakeSystemAppearance(
   };
 
   const controls = {
-    getAppearance: service.getSnapshot,
+    getAppearance: () => state.snapshot,
 
     setAppearance(update: Partial<AppearanceSnapshot>): void {
       context.updateState(state, { snapshot: { ...state.snapshot, ...update } });

@@ -75,7 +75,7 @@ export function createFakeSystemClock(
   const controls = {
     getNowMs,
     getElapsedMs,
-    getTimeFormat: service.getTimeFormat,
+    getTimeFormat: () => state.timeFormat,
 
     /** Changes the wall clock only, as the user can in Android's settings. */
     setWallClock: (timeMs: number) => updateClock({ wallOffsetMs: timeMs - Date.now() }),

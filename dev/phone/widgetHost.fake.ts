@@ -9,16 +9,23 @@ import { isConfirmed, type SystemDialogs } from './systemDialogs';
 export const WIDGET_PICKER_MODES = ['binds', 'leavesUnbound', 'unavailable'] as const;
 export type WidgetPickerMode = (typeof WIDGET_PICKER_MODES)[number];
 
+interface WidgetHostState {
+  /** The label of each id's provider, or null while the id is unbound. */
+  bindings: Record<number, string | null>;
+  nextWidgetId: number;
+  pickerMode: WidgetPickerMode;
+  isBindAllowed: boolean;
+}
+
 export function createFakeWidgetHost(
   context: PhoneContext,
   packages: PackageManager,
   dialogs: SystemDialogs,
 ) {
-  const state = context.createState('widgets', {
-    /** The label of the bound provider, or null while the id is unbound. */
-    bindings: {} as Record<number, string | null>,
+  const state = context.createState<WidgetHostState>('widgets', {
+    bindings: {},
     nextWidgetId: 1,
-    pickerMode: 'binds' as WidgetPickerMode,
+    pickerMode: 'binds',
     isBindAllowed: false,
   });
   let isListening = false;

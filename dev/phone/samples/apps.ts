@@ -108,3 +108,15 @@ export const SAMPLE_APPS: readonly AppDefinition[] = [
   ...CHAT_APPS,
   ...OTHER_APPS,
 ];
+
+/** The sample apps, followed by apps whose labels combine two sample names. */
+export function generateApps(appCount: number): AppDefinition[] {
+  const combinedApps = OTHER_APPS.flatMap((first) =>
+    OTHER_APPS.filter((second) => second !== first).map((second) => ({
+      name: `${second.name} ${first.name}`,
+      glyph: second.glyph,
+      color: first.color,
+    })),
+  );
+  return [...SAMPLE_APPS, ...combinedApps].slice(0, appCount);
+}

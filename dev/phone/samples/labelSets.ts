@@ -19,3 +19,5 @@ export const LABEL_SETS = {
 };
 
 export type LabelSetName = keyof typeof LABEL_SETS;
+
+export const LABEL_SET_NAMES = Object.keys(LABEL_SETS) as LabelSetName[];
