@@ -1,5 +1,5 @@
 import type { AppCatalog } from '../services/AppCatalog';
-import NativeAppCatalog from '../specs/NativeAppCatalog';
+import { NativeAppCatalog } from '../specs/NativeAppCatalog';
 import { callNative } from './callNative';
 import { toUnsubscribe } from './toUnsubscribe';
 

@@ -1,5 +1,5 @@
 import type { Contacts } from '../services/Contacts';
-import NativeContacts from '../specs/NativeContacts';
+import { NativeContacts } from '../specs/NativeContacts';
 import { callNative } from './callNative';
 
 export const contacts: Contacts = {

@@ -1,6 +1,6 @@
 import { getVersion } from 'react-native-device-info';
 import type { Services } from '../services/Services';
-import NativePlayBilling from '../specs/NativePlayBilling';
+import { NativePlayBilling } from '../specs/NativePlayBilling';
 import { appCatalog } from './appCatalog';
 import { createBilling } from './billing/createBilling';
 import { contacts } from './contacts';
@@ -25,8 +25,8 @@ import { timerAlerts } from './timerAlerts/timerAlerts';
 import { widgetHost } from './widgetHost';
 
 /**
- * Metro evaluates an import at its first use. Each service refers to its library and its native
- * module only inside methods, so that creating the services loads none of them.
+ * Metro evaluates a named import at its first use. The services refer to libraries and native
+ * modules only inside methods, so that those load when they are needed.
  */
 export function createDeviceServices(): Services {
   return {

@@ -1,5 +1,5 @@
 import type { DeviceSecurity } from '../services/DeviceSecurity';
-import NativeDeviceSecurity from '../specs/NativeDeviceSecurity';
+import { NativeDeviceSecurity } from '../specs/NativeDeviceSecurity';
 import { callNative } from './callNative';
 
 export const deviceSecurity: DeviceSecurity = {

@@ -1,6 +1,6 @@
 import { AppState, BackHandler, Keyboard } from 'react-native';
 import type { LauncherWindow } from '../services/LauncherWindow';
-import NativeLauncherWindow from '../specs/NativeLauncherWindow';
+import { NativeLauncherWindow } from '../specs/NativeLauncherWindow';
 import { toUnsubscribe } from './toUnsubscribe';
 
 export const launcherWindow: LauncherWindow = {

@@ -1,5 +1,5 @@
 import type { Links } from '../services/Links';
-import NativeLinks from '../specs/NativeLinks';
+import { NativeLinks } from '../specs/NativeLinks';
 import { callNative } from './callNative';
 
 export const links: Links = {

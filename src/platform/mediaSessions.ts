@@ -1,5 +1,5 @@
 import type { MediaSessions } from '../services/MediaSessions';
-import NativeMediaSessions from '../specs/NativeMediaSessions';
+import { NativeMediaSessions } from '../specs/NativeMediaSessions';
 import { callNative } from './callNative';
 import { toUnsubscribe } from './toUnsubscribe';
 

@@ -1,5 +1,5 @@
 import type { NotificationListener } from '../services/NotificationListener';
-import NativeNotificationListener from '../specs/NativeNotificationListener';
+import { NativeNotificationListener } from '../specs/NativeNotificationListener';
 import { callNative } from './callNative';
 import { toUnsubscribe } from './toUnsubscribe';
 

@@ -1,5 +1,5 @@
 import type { ScreenLock } from '../services/ScreenLock';
-import NativeScreenLock from '../specs/NativeScreenLock';
+import { NativeScreenLock } from '../specs/NativeScreenLock';
 import { callNative } from './callNative';
 
 export const screenLock: ScreenLock = {

@@ -1,5 +1,5 @@
 import type { SystemAppearance } from '../services/SystemAppearance';
-import NativeSystemAppearance from '../specs/NativeSystemAppearance';
+import { NativeSystemAppearance } from '../specs/NativeSystemAppearance';
 import { createStableReader } from './createStableReader';
 import { toUnsubscribe } from './toUnsubscribe';
 

@@ -1,5 +1,5 @@
 import type { SystemClock } from '../services/SystemClock';
-import NativeSystemClock from '../specs/NativeSystemClock';
+import { NativeSystemClock } from '../specs/NativeSystemClock';
 import { createStableReader } from './createStableReader';
 import { toUnsubscribe } from './toUnsubscribe';
 

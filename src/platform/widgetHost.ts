@@ -1,5 +1,5 @@
 import type { WidgetHost } from '../services/WidgetHost';
-import NativeWidgetHost from '../specs/NativeWidgetHost';
+import { NativeWidgetHost } from '../specs/NativeWidgetHost';
 import { callNative } from './callNative';
 
 export const widgetHost: WidgetHost = {

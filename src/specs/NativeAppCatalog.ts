@@ -24,4 +24,4 @@ export interface Spec extends TurboModule {
   readonly onCatalogChanged: CodegenTypes.EventEmitter<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyAppCatalog');
+export const NativeAppCatalog = TurboModuleRegistry.getEnforcing<Spec>('NinekeyAppCatalog');

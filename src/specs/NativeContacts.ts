@@ -7,4 +7,4 @@ export interface Spec extends TurboModule {
   findPhotoUri(phoneNumber: string): Promise<string | null>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyContacts');
+export const NativeContacts = TurboModuleRegistry.getEnforcing<Spec>('NinekeyContacts');

@@ -7,4 +7,4 @@ export interface Spec extends TurboModule {
   confirmScreenLock(title: string): Promise<'confirmed' | 'cancelled' | 'noScreenLock'>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyDeviceSecurity');
+export const NativeDeviceSecurity = TurboModuleRegistry.getEnforcing<Spec>('NinekeyDeviceSecurity');

@@ -15,4 +15,4 @@ export interface Spec extends TurboModule {
   readonly onHardwareKey: CodegenTypes.EventEmitter<HardwareKeyEvent>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyLauncherWindow');
+export const NativeLauncherWindow = TurboModuleRegistry.getEnforcing<Spec>('NinekeyLauncherWindow');

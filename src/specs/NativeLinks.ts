@@ -9,4 +9,4 @@ export interface Spec extends TurboModule {
   openDialer(phoneNumber: string): Promise<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyLinks');
+export const NativeLinks = TurboModuleRegistry.getEnforcing<Spec>('NinekeyLinks');

@@ -20,4 +20,4 @@ export interface Spec extends TurboModule {
   readonly onSessionsChanged: CodegenTypes.EventEmitter<SessionsEvent>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyMediaSessions');
+export const NativeMediaSessions = TurboModuleRegistry.getEnforcing<Spec>('NinekeyMediaSessions');

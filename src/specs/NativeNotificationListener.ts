@@ -26,4 +26,6 @@ export interface Spec extends TurboModule {
   readonly onInvalidated: CodegenTypes.EventEmitter<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyNotificationListener');
+export const NativeNotificationListener = TurboModuleRegistry.getEnforcing<Spec>(
+  'NinekeyNotificationListener',
+);

@@ -26,4 +26,4 @@ export interface Spec extends TurboModule {
   openSettingsPage(page: SettingsPage): Promise<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyPermissions');
+export const NativePermissions = TurboModuleRegistry.getEnforcing<Spec>('NinekeyPermissions');

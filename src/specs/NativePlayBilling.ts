@@ -37,4 +37,4 @@ export interface Spec extends TurboModule {
   readonly onPurchasesUpdated: CodegenTypes.EventEmitter<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyPlayBilling');
+export const NativePlayBilling = TurboModuleRegistry.getEnforcing<Spec>('NinekeyPlayBilling');

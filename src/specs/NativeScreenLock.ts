@@ -4,4 +4,4 @@ export interface Spec extends TurboModule {
   lockScreen(): Promise<boolean>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyScreenLock');
+export const NativeScreenLock = TurboModuleRegistry.getEnforcing<Spec>('NinekeyScreenLock');

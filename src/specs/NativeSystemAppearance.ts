@@ -11,4 +11,5 @@ export interface Spec extends TurboModule {
   readonly onConfigurationChanged: CodegenTypes.EventEmitter<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeySystemAppearance');
+export const NativeSystemAppearance =
+  TurboModuleRegistry.getEnforcing<Spec>('NinekeySystemAppearance');

@@ -9,4 +9,4 @@ export interface Spec extends TurboModule {
   readonly onTimeChanged: CodegenTypes.EventEmitter<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeySystemClock');
+export const NativeSystemClock = TurboModuleRegistry.getEnforcing<Spec>('NinekeySystemClock');

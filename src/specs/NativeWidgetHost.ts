@@ -21,4 +21,4 @@ export interface Spec extends TurboModule {
   setListening(isListening: boolean): Promise<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NinekeyWidgetHost');
+export const NativeWidgetHost = TurboModuleRegistry.getEnforcing<Spec>('NinekeyWidgetHost');

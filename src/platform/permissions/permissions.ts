@@ -1,6 +1,6 @@
 import { PermissionsAndroid } from 'react-native';
 import type { Permissions } from '../../services/Permissions';
-import NativePermissions from '../../specs/NativePermissions';
+import { NativePermissions } from '../../specs/NativePermissions';
 import { callNative } from '../callNative';
 import { requestPermission, type PermissionSystem } from './requestPermission';
 

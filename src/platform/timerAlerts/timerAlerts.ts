@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import type { TimerAlerts } from '../../services/TimerAlerts';
-import NativeLauncherWindow from '../../specs/NativeLauncherWindow';
+import { NativeLauncherWindow } from '../../specs/NativeLauncherWindow';
 import { callNative } from '../callNative';
 import { createTimerScheduler, type TimerScheduler } from './createTimerScheduler';
 import { notifeeNotifier, registerNotifeeHandlers } from './notifeeNotifier';
