@@ -1,0 +1,81 @@
+export const permissions = {
+  permissions: {
+    openFailed: "Couldn't open Android's settings",
+    defaultHome: {
+      name: 'Home app',
+      title: 'Make Ninekey your home',
+      reason: 'The Home button then brings you to the keypad.',
+      detail: "You can switch back at any time in Android's settings.",
+      action: 'Set as home app',
+      granted: 'Ninekey is your home app.',
+      denied: 'Ninekey is not your home app yet.',
+    },
+    notificationAccess: {
+      name: 'Notification access',
+      title: 'Allow notification access',
+      reason: 'See what is waiting, and what is playing, without opening an app.',
+      detail: 'Your notifications are read on this phone and never stored or sent anywhere.',
+      action: 'Allow access',
+      granted: 'Notification access is on.',
+      denied: 'Notification access is still off.',
+    },
+    accessibility: {
+      name: 'Double-tap to lock',
+      title: 'Double-tap to lock',
+      reason:
+        "Ninekey uses Android's accessibility service to lock the screen when you double-tap empty space on Home.",
+      detail:
+        "It is used for that one action. It can't read your screen or what you type, and it collects and shares no data.",
+      action: 'Agree and open settings',
+      granted: 'Double-tap to lock is on.',
+      denied: 'Double-tap to lock is still off.',
+    },
+    contacts: {
+      name: 'Contacts',
+      title: 'Put faces on your calls',
+      reason: "With access to your contacts, a call shortcut shows the person's photo.",
+      detail: 'Choosing a contact works without it. Your contacts never leave this phone.',
+      action: 'Allow contacts',
+      granted: 'Contacts are allowed.',
+      denied: 'Contacts are not allowed.',
+    },
+    calls: {
+      name: 'Calls',
+      title: 'Call in one tap',
+      reason: 'A call shortcut can start the call straight away.',
+      detail: 'Without this, it opens the dialer with the number filled in.',
+      action: 'Allow calls',
+      granted: 'Calls are allowed.',
+      denied: 'Calls are not allowed.',
+    },
+    postNotifications: {
+      name: 'Timer alerts',
+      title: 'Know when time is up',
+      reason: 'The focus timer shows its countdown, and vibrates when a phase ends.',
+      detail: 'Without this the timer still runs, but silently.',
+      action: 'Allow notifications',
+      granted: 'Timer alerts are on.',
+      denied: 'Timer alerts are still off.',
+    },
+    exactAlarms: {
+      name: 'On-time alerts',
+      title: 'Ring on time',
+      reason:
+        'With “Alarms and reminders” allowed, each phase ends on the second, even with the screen off.',
+      detail: 'Without this the timer still runs, but an alert can be minutes late.',
+      action: 'Allow alarms',
+      granted: 'Alerts will be on time.',
+      denied: 'Alerts may still be late.',
+    },
+    restricted: {
+      link: 'Switch greyed out?',
+      title: 'Allow restricted settings',
+      message:
+        'Android blocks this switch for apps that were not installed from a store. To unblock it:',
+      tryOnce: 'Tap the greyed-out switch once.',
+      allow: 'In App info, tap ⋮ and then “Allow restricted settings”.',
+      tryAgain: 'Come back and allow access again.',
+      action: 'Open App info',
+    },
+  },
+} as const;

@@ -1,0 +1,76 @@
+export const settings = {
+  settings: {
+    notDefaultHome: 'Ninekey is not your home app',
+    appearance: 'Appearance',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark', monochrome: 'Mono' },
+    dynamicColor: 'Dynamic colour',
+    dynamicColorHint: 'Match your wallpaper',
+    dynamicColorUnavailable: 'Needs Android 12 or later',
+    options: {
+      font: 'Font',
+      keypadColor: 'Keypad colour',
+      labelSize: 'Label size',
+      monochrome: 'Monochrome',
+    },
+    fonts: {
+      outfit: 'Outfit',
+      inter: 'Inter',
+      spaceGrotesk: 'Space Grotesk',
+      jetBrainsMono: 'JetBrains Mono',
+      pixelify: 'Pixelify Sans',
+    },
+    fontSample: 'Spell it. Open it. 09:41',
+    colors: {
+      default: 'Default',
+      forest: 'Forest',
+      ocean: 'Ocean',
+      plum: 'Plum',
+      wine: 'Wine',
+      mint: 'Mint',
+      sky: 'Sky',
+      sand: 'Sand',
+      coral: 'Coral',
+      lemon: 'Lemon',
+    },
+    colorInMonochrome: 'The colour shows when the theme is not Mono.',
+    hexColor: 'Hex code',
+    hexColorInvalid: 'Enter six characters from 0–9 and A–F, such as #1D4E89',
+    search: 'Search',
+    quickOpen: 'Quick Open',
+    quickOpenHint: 'Open the only match by itself',
+    learning: 'Learning',
+    learningHint: 'Most-used apps come first',
+    resetUsage: {
+      action: 'Reset usage stats',
+      title: 'Reset usage stats?',
+      message: 'Ninekey forgets which apps you use most, and starts learning again. Pins stay.',
+      confirm: 'Reset',
+      done: 'Usage stats reset',
+    },
+    home: 'On Home',
+    permissions: 'Permissions',
+  },
+  about: {
+    title: 'About',
+    version: 'A T9 launcher for Android · Version {{version}}',
+    licenses: 'Open-source licences',
+    privacy: {
+      title: 'Privacy',
+      data: {
+        title: 'Everything stays on your phone',
+        detail:
+          'No account, no analytics and no cloud backup. Ninekey collects and shares no data.',
+      },
+      notifications: {
+        title: 'Notifications are never stored',
+        detail: 'They are held in memory to show them to you, and nowhere else.',
+      },
+      network: {
+        title: 'Online only when you ask',
+        detail:
+          'Lyrics come from a server only if you enter one. Google Play is contacted only to show, buy or check Premium.',
+      },
+    },
+  },
+} as const;

@@ -1,0 +1,31 @@
+export const widgets = {
+  widgets: {
+    empty: 'Keep your widgets here, one swipe from Home.',
+    add: 'Add widget',
+    addFailed: "Couldn't add this widget",
+    edit: 'Edit widgets',
+    freeUsage: '{{usedCount}} of {{limit}} free widgets in use',
+    page: 'Widget {{pageNumber}} of {{pageCount}}',
+    nextPage: 'Next widget',
+    previousPage: 'Previous widget',
+    statuses: {
+      loading: 'Loading…',
+      missing: 'Its app is no longer available',
+      locked: 'Kept for you. Needs Premium',
+    },
+    remove: 'Remove',
+    removeNamed: 'Remove {{name}}',
+    unlock: 'Unlock',
+    unstack: 'Take {{name}} out of the stack',
+    height: 'Height of {{name}}',
+    moveUp: 'Move {{name}} up',
+    moveDown: 'Move {{name}} down',
+    addToStack: 'Add a widget to this stack',
+    stackWithPrevious: 'Stack with the one above',
+    picker: {
+      title: 'Choose a widget',
+      hint: "Android's own list didn't work on this phone, so please choose here.",
+      empty: 'None of your apps has a widget.',
+    },
+  },
+} as const;
