@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { StoreEntitlement } from '../../services/Billing';
+import type { RootState } from '../../store/types';
+import { selectNowMs } from '../system/systemSlice';
+import {
+  applyStoreEntitlement,
+  FREE_ENTITLEMENT,
+  getPremiumStatus,
+  isPremium,
+} from './entitlement';
+
+export const entitlementSlice = createSlice({
+  name: 'entitlement',
+  initialState: FREE_ENTITLEMENT,
+  reducers: {
+    storeAnswered: (
+      state,
+      { payload }: PayloadAction<{ storeEntitlement: StoreEntitlement; nowMs: number }>,
+    ) => applyStoreEntitlement(state, payload.storeEntitlement, payload.nowMs),
+    purchaseStarted(state) {
+      state.unsettledPurchase ??= 'started';
+    },
+    purchaseAbandoned(state) {
+      if (state.unsettledPurchase === 'started') state.unsettledPurchase = null;
+    },
+  },
+});
+
+export const { storeAnswered, purchaseStarted, purchaseAbandoned } = entitlementSlice.actions;
+
+export const selectEntitlement = (state: RootState) => state.entitlement;
+export const selectIsPremium = (state: RootState) =>
+  isPremium(selectEntitlement(state), selectNowMs(state));
+export const selectPremiumStatus = (state: RootState) =>
+  getPremiumStatus(selectEntitlement(state), selectNowMs(state));

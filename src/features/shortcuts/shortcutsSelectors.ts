@@ -1,0 +1,46 @@
+import { createAppSelector } from '../../store/createAppSelector';
+import type { RootState } from '../../store/types';
+import type { LibraryItem } from '../library/libraryItem';
+import { sortByLabel } from '../library/sortByLabel';
+import { selectHasHiddenPackages, selectIsPackageHidden } from '../vault/vaultSlice';
+import { partitionChatHandlers } from './chatHandlers';
+
+/** Every shortcut, including those that open a hidden app. */
+export const selectShortcuts = (state: RootState) => state.shortcuts.shortcuts;
+
+export const selectShortcut = (state: RootState, shortcutId: string | null) =>
+  selectShortcuts(state).find(({ id }) => id === shortcutId);
+
+const selectVisibleShortcuts = createAppSelector(
+  [
+    selectShortcuts,
+    (state) => state.shortcuts.handlersByLink,
+    selectHasHiddenPackages,
+    selectIsPackageHidden,
+  ],
+  (shortcuts, handlersByLink, hasHiddenPackages, isPackageHidden) =>
+    shortcuts.filter(({ type, target }) => {
+      if (type !== 'chat' || !hasHiddenPackages) return true;
+      const handlers = handlersByLink[target];
+      // An unresolved link might open a hidden app.
+      if (!handlers) return false;
+      const { visiblePackages, hiddenPackages } = partitionChatHandlers(handlers, isPackageHidden);
+      return visiblePackages.length > 0 || hiddenPackages.length === 0;
+    }),
+);
+
+export const selectShortcutItems = createAppSelector(
+  [selectVisibleShortcuts, (state) => state.shortcuts.photoUrisByPhoneNumber],
+  (shortcuts, photoUris) =>
+    shortcuts.map((shortcut): Extract<LibraryItem, { kind: 'shortcut' }> => ({
+      kind: 'shortcut',
+      id: shortcut.id,
+      label: shortcut.label,
+      shortcut,
+      photoUri: photoUris[shortcut.target] ?? null,
+    })),
+);
+
+export const selectSortedShortcutItems = createAppSelector([selectShortcutItems], (items) =>
+  sortByLabel(items, ({ label }) => label),
+);

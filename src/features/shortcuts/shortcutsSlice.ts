@@ -1,0 +1,45 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { LinkHandler } from '../../services/Links';
+import { databaseLoaded, itemsDeleted, libraryRestored } from '../../store/events';
+import { upsertById } from '../../utils/collections';
+import type { Shortcut } from './shortcut';
+
+interface ShortcutsState {
+  shortcuts: Shortcut[];
+  /** The apps that open each chat link. A link is absent until it has been resolved. */
+  handlersByLink: Record<string, LinkHandler[]>;
+  photoUrisByPhoneNumber: Record<string, string | null>;
+}
+
+const initialState: ShortcutsState = {
+  shortcuts: [],
+  handlersByLink: {},
+  photoUrisByPhoneNumber: {},
+};
+
+export const shortcutsSlice = createSlice({
+  name: 'shortcuts',
+  initialState,
+  reducers: {
+    shortcutSaved(state, { payload }: PayloadAction<Shortcut>) {
+      state.shortcuts = upsertById(state.shortcuts, payload);
+    },
+    linksResolved(state, { payload }: PayloadAction<ShortcutsState['handlersByLink']>) {
+      state.handlersByLink = payload;
+    },
+    photosResolved(state, { payload }: PayloadAction<ShortcutsState['photoUrisByPhoneNumber']>) {
+      state.photoUrisByPhoneNumber = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(itemsDeleted, (state, { payload }) => {
+        state.shortcuts = state.shortcuts.filter(({ id }) => !payload.includes(id));
+      })
+      .addMatcher(isAnyOf(databaseLoaded, libraryRestored), (state, { payload }) => {
+        state.shortcuts = payload.shortcuts;
+      }),
+});
+
+export const { shortcutSaved, linksResolved, photosResolved } = shortcutsSlice.actions;

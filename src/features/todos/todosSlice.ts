@@ -1,0 +1,32 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { createAppSelector } from '../../store/createAppSelector';
+import { databaseLoaded } from '../../store/events';
+import type { RootState } from '../../store/types';
+import { upsertById } from '../../utils/collections';
+import { selectToday } from '../system/systemSlice';
+import { groupTodos, type Todo } from './todo';
+
+const initialState: Todo[] = [];
+
+export const todosSlice = createSlice({
+  name: 'todos',
+  initialState,
+  reducers: {
+    todoSaved: (state, { payload }: PayloadAction<Todo>) => upsertById(state, payload),
+    todoDeleted: (state, { payload }: PayloadAction<string>) =>
+      state.filter(({ id }) => id !== payload),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(databaseLoaded, (_state, { payload }) => payload.todos),
+});
+
+export const { todoSaved, todoDeleted } = todosSlice.actions;
+
+export const selectTodo = (state: RootState, todoId: string) =>
+  state.todos.find(({ id }) => id === todoId);
+
+export const selectTodoGroups = createAppSelector(
+  [(state) => state.todos, selectToday],
+  groupTodos,
+);

@@ -1,0 +1,28 @@
+import { MINUTE_MS } from '../../constants/time';
+import type { MonotonicTime } from '../../services/SystemClock';
+
+export const ATTEMPTS_BEFORE_LOCKOUT = 5;
+const FIRST_LOCKOUT_MS = MINUTE_MS;
+const MAX_LOCKOUT_MS = 30 * MINUTE_MS;
+
+export interface FailureRecord {
+  failedAttempts: number;
+  /** On the monotonic clock, which the user cannot change. */
+  lastFailureAt: MonotonicTime | null;
+}
+
+export const NO_FAILURES: FailureRecord = { failedAttempts: 0, lastFailureAt: null };
+
+export function getLockoutDurationMs(failedAttempts: number): number {
+  if (failedAttempts < ATTEMPTS_BEFORE_LOCKOUT) return 0;
+  const doublingCount = failedAttempts - ATTEMPTS_BEFORE_LOCKOUT;
+  return Math.min(FIRST_LOCKOUT_MS * 2 ** doublingCount, MAX_LOCKOUT_MS);
+}
+
+export function getLockoutRemainingMs(record: FailureRecord, now: MonotonicTime): number {
+  const { failedAttempts, lastFailureAt } = record;
+  if (!lastFailureAt) return 0;
+  // After a reboot, only the time since boot is known to have passed.
+  const startMs = lastFailureAt.bootCount === now.bootCount ? lastFailureAt.elapsedMs : 0;
+  return Math.max(0, getLockoutDurationMs(failedAttempts) - (now.elapsedMs - startMs));
+}

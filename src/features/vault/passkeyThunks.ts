@@ -1,0 +1,84 @@
+import { i18n } from '../../i18n/i18n';
+import type { AsyncThunk } from '../../store/types';
+import { logError } from '../../utils/logError';
+import { routeClosed } from '../navigation/navigationSlice';
+import { toastShown } from '../toast/toastSlice';
+import { unhideAllPackages } from './hiddenKeysThunks';
+import { getLockoutRemainingMs, NO_FAILURES } from './lockout';
+import { HASH_ITERATION_COUNT, readVaultConfig, VAULT_CONFIG_KEY } from './vaultConfig';
+import { saveVaultConfig } from './vaultConfigThunks';
+import { passkeyStateChanged, selectBiometricsAllowed } from './vaultSlice';
+
+/** Sets the first passkey, or replaces it from inside the vault. Resolves false if saving fails. */
+export const setPasskey =
+  (passkey: string): AsyncThunk<boolean> =>
+  async (dispatch, getState, { security, writeQueue }) => {
+    try {
+      const salt = await security.createSalt();
+      const config = {
+        passkeyHash: await security.derivePasskeyHash(passkey, salt, HASH_ITERATION_COUNT),
+        salt,
+        iterationCount: HASH_ITERATION_COUNT,
+        biometricsAllowed: selectBiometricsAllowed(getState()),
+        ...NO_FAILURES,
+      };
+      await writeQueue.run(() => dispatch(saveVaultConfig(config)));
+      return true;
+    } catch (error) {
+      logError('Saving the passkey', error);
+      return false;
+    }
+  };
+
+export type PasskeyCheck = 'correct' | 'incorrect' | 'lockedOut' | 'failed';
+
+const verifyAndCount =
+  (passkey: string): AsyncThunk<PasskeyCheck> =>
+  async (dispatch, _getState, { clock, secureStorage, security }) => {
+    const config = await readVaultConfig(secureStorage);
+    if (!config) return 'failed';
+    if (getLockoutRemainingMs(config, clock.getMonotonicTime()) > 0) return 'lockedOut';
+
+    const hash = await security.derivePasskeyHash(passkey, config.salt, config.iterationCount);
+    const isCorrect = hash === config.passkeyHash;
+    const failures = {
+      failedAttempts: config.failedAttempts + 1,
+      lastFailureAt: clock.getMonotonicTime(),
+    };
+    // Either outcome needs this write, so a full disk or a killed process gives no free guess.
+    const nextConfig = { ...config, ...(isCorrect ? NO_FAILURES : failures) };
+    await dispatch(saveVaultConfig(nextConfig));
+    return isCorrect ? 'correct' : 'incorrect';
+  };
+
+export const checkPasskey =
+  (passkey: string): AsyncThunk<PasskeyCheck> =>
+  async (dispatch, _getState, { writeQueue }) => {
+    try {
+      return await writeQueue.run(() => dispatch(verifyAndCount(passkey)));
+    } catch (error) {
+      logError('Checking the passkey', error);
+      return 'failed';
+    }
+  };
+
+/** Unhides every app and clears the passkey, after the phone's own screen lock if it has one. */
+export const resetVault =
+  (): AsyncThunk =>
+  async (dispatch, _getState, { secureStorage, security }) => {
+    try {
+      const confirmation = await security.confirmScreenLock(i18n.t('vault.reset.promptTitle'));
+      if (confirmation === 'cancelled') return;
+      // In this order, so that an interruption never leaves hidden apps with no passkey.
+      if (!(await dispatch(unhideAllPackages()))) return;
+      await secureStorage.removeBiometricSentinel();
+      await secureStorage.removeItem(VAULT_CONFIG_KEY);
+    } catch (error) {
+      logError('Resetting the vault', error);
+      dispatch(toastShown({ message: i18n.t('vault.reset.failed') }));
+      return;
+    }
+    dispatch(routeClosed('passkey'));
+    dispatch(passkeyStateChanged({ status: 'unset' }));
+    dispatch(toastShown({ message: i18n.t('vault.reset.done') }));
+  };
