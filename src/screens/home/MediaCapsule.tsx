@@ -1,0 +1,127 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIcon } from '../../components/AppIcon';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FloatingSurface } from '../../components/FloatingSurface';
+import { IconButton } from '../../components/IconButton';
+import { SpringPressable } from '../../components/SpringPressable';
+import { getAppName, type AppEntry } from '../../features/apps/appEntry';
+import {
+  selectLyricLines,
+  selectNowPlaying,
+  selectOfferedApp,
+  type NowPlaying,
+} from '../../features/media/mediaSelectors';
+import { PlayerControls } from '../../features/media/PlayerControls';
+import { useLyricIndex } from '../../features/media/useLyricIndex';
+import { useOpenRoute } from '../../features/navigation/useOpenRoute';
+import { mediaAppToggled } from '../../features/settings/settingsSlice';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/scales';
+
+function Summary({ app, title, subtitle }: { app: AppEntry; title: string; subtitle: string }) {
+  return (
+    <>
+      <View style={styles.icon}>
+        <AppIcon source={app} size={36} />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="row" size={15} maxScale={1.2} numberOfLines={1}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="detail"
+            size={12}
+            color="secondaryText"
+            maxScale={1.2}
+            numberOfLines={1}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+function Player({ session, app }: NowPlaying) {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const lines = useAppSelector(selectLyricLines);
+  const line = lines[useLyricIndex(lines, session)]?.text;
+  const title = session.title || getAppName(app);
+  const track = [title, session.artist].filter(Boolean).join(' · ');
+
+  return (
+    <FloatingSurface style={styles.capsule}>
+      <SpringPressable
+        accessibilityHint={t('media.openLyricsHint')}
+        pressedScale={0.98}
+        onPress={() => openRoute({ name: 'lyrics' })}
+        style={styles.summary}
+      >
+        <Summary app={app} title={line || title} subtitle={line ? track : session.artist} />
+      </SpringPressable>
+      <PlayerControls session={session} />
+    </FloatingSurface>
+  );
+}
+
+function Offer({ app }: { app: AppEntry }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const handleAnswer = (isAllowed: boolean) =>
+    dispatch(mediaAppToggled({ packageName: app.packageName, isAllowed }));
+
+  return (
+    <FloatingSurface style={styles.capsule}>
+      <View style={styles.summary}>
+        <Summary
+          app={app}
+          title={t('media.offer.title', { name: getAppName(app) })}
+          subtitle={t('media.offer.question')}
+        />
+      </View>
+      <Button variant="link" label={t('media.offer.accept')} onPress={() => handleAnswer(true)} />
+      <IconButton
+        variant="quiet"
+        icon={X}
+        label={t('media.offer.decline')}
+        onPress={() => handleAnswer(false)}
+      />
+    </FloatingSurface>
+  );
+}
+
+/** The player, or the offer to show an app that has started playing. */
+export function MediaCapsule() {
+  const nowPlaying = useAppSelector(selectNowPlaying);
+  const offeredApp = useAppSelector(selectOfferedApp);
+  if (nowPlaying) return <Player {...nowPlaying} />;
+  return offeredApp ? <Offer app={offeredApp} /> : null;
+}
+
+const styles = StyleSheet.create({
+  capsule: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    paddingLeft: 9,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.full,
+  },
+  summary: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  icon: { overflow: 'hidden', borderRadius: RADIUS.full },
+  text: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Music from 'lucide-react-native/icons/music';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+
+import { AppIcon } from '../../components/AppIcon';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { SheetHeader } from '../../components/SheetHeader';
+import { Stack } from '../../components/Stack';
+import { getAppName } from '../../features/apps/appEntry';
+import {
+  selectIsLoadingLyrics,
+  selectLyricLines,
+  selectLyricsServerUrl,
+  selectNowPlaying,
+} from '../../features/media/mediaSelectors';
+import { PlayerControls } from '../../features/media/PlayerControls';
+import { routeReplaced } from '../../features/navigation/navigationSlice';
+import { NotificationAccessCard } from '../../features/notifications/NotificationAccessCard';
+import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { LyricLines } from './LyricLines';
+
+function LyricsContent() {
+  const { t } = useTranslation();
+  const hasAccess = useAppSelector(selectHasNotificationAccess);
+  const nowPlaying = useAppSelector(selectNowPlaying);
+  const hasServer = useAppSelector(selectLyricsServerUrl) !== '';
+  const isLoading = useAppSelector(selectIsLoadingLyrics);
+  const lines = useAppSelector(selectLyricLines);
+
+  if (!hasAccess) return <NotificationAccessCard />;
+  if (!nowPlaying) return <EmptyState icon={Music} message={t('media.lyrics.nothingPlaying')} />;
+  if (isLoading) return <LoadingState message={t('media.lyrics.loading')} />;
+  if (lines.length > 0) return <LyricLines lines={lines} session={nowPlaying.session} />;
+  return (
+    <EmptyState
+      icon={MicVocal}
+      message={hasServer ? t('media.lyrics.notFound') : t('media.lyrics.noServer')}
+    />
+  );
+}
+
+export function LyricsSheet() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const nowPlaying = useAppSelector(selectNowPlaying);
+
+  return (
+    <BottomSheet
+      label={t('media.lyrics.title')}
+      header={
+        nowPlaying ? (
+          <SheetHeader
+            title={nowPlaying.session.title || getAppName(nowPlaying.app)}
+            subtitle={nowPlaying.session.artist}
+            leading={<AppIcon source={nowPlaying.app} size={44} />}
+            trailing={<PlayerControls session={nowPlaying.session} />}
+          />
+        ) : (
+          <SheetHeader title={t('media.lyrics.title')} />
+        )
+      }
+    >
+      <LyricsContent />
+      <Stack top="md">
+        <Button
+          variant="secondary"
+          icon={SlidersHorizontal}
+          label={t('media.filter.title')}
+          onPress={() => dispatch(routeReplaced({ name: 'mediaFilter' }))}
+        />
+      </Stack>
+    </BottomSheet>
+  );
+}

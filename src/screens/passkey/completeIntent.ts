@@ -1,0 +1,39 @@
+import { exportBackup, pickBackup } from '../../features/backup/backupThunks';
+import { applyBackupWithNewPasskey } from '../../features/backup/restoreThunks';
+import {
+  routeClosed,
+  routeOpened,
+  selectIsRouteOpen,
+} from '../../features/navigation/navigationSlice';
+import type { PasskeyIntent } from '../../features/navigation/routes';
+import { toastShown } from '../../features/toast/toastSlice';
+import { hideApp, recoverLostHiddenSet } from '../../features/vault/vaultThunks';
+import { i18n } from '../../i18n/i18n';
+import type { AsyncThunk } from '../../store/types';
+
+/** Leaves the passkey screen and does what the user came for. */
+export const completeIntent =
+  (intent: PasskeyIntent): AsyncThunk =>
+  async (dispatch, getState) => {
+    await dispatch(recoverLostHiddenSet());
+    // The user may have pressed Back or Home while the hash was being computed.
+    if (!selectIsRouteOpen(getState(), 'passkey')) return;
+    dispatch(routeClosed('passkey'));
+
+    switch (intent.type) {
+      case 'openVault':
+        dispatch(routeOpened({ name: 'vault' }));
+        return;
+      case 'changePasskey':
+        dispatch(toastShown({ message: i18n.t('vault.passkeyChanged') }));
+        return;
+      case 'hideApp':
+        return dispatch(hideApp(intent.appId));
+      case 'exportBackup':
+        return dispatch(exportBackup());
+      case 'pickBackup':
+        return dispatch(pickBackup());
+      case 'applyBackup':
+        return dispatch(applyBackupWithNewPasskey());
+    }
+  };

@@ -1,0 +1,80 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { AppTextInput } from '../../components/AppTextInput';
+import { IconButton } from '../../components/IconButton';
+import { InlineMessage } from '../../components/InlineMessage';
+import { SPACING } from '../../theme/scales';
+import { clamp } from '../../utils/clamp';
+
+interface NumberStepperProps {
+  label: string;
+  hint: string;
+  /** As typed, which may not be a valid number. */
+  text: string;
+  maximum: number;
+  errorMessage?: string;
+  onChange: (text: string) => void;
+}
+
+/** A whole number from 1 to `maximum`, typed or stepped. */
+export function NumberStepper({
+  label,
+  hint,
+  text,
+  maximum,
+  errorMessage,
+  onChange,
+}: NumberStepperProps) {
+  const { t } = useTranslation();
+  const value = Math.round(Number(text)) || 0;
+  const stepBy = (step: number) => onChange(String(clamp(value + step, 1, maximum)));
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={styles.label}>
+          <AppText variant="row" maxScale={1.4}>
+            {label}
+          </AppText>
+          <AppText variant="detail" color="secondaryText" maxScale={1.4}>
+            {hint}
+          </AppText>
+        </View>
+        <IconButton
+          icon={Minus}
+          label={t('pomodoro.settings.decrease', { label })}
+          isDisabled={value <= 1}
+          onPress={() => stepBy(-1)}
+        />
+        <View style={styles.field}>
+          <AppTextInput
+            aria-label={label}
+            value={text}
+            inputMode="numeric"
+            selectTextOnFocus
+            onChangeText={onChange}
+            style={styles.input}
+          />
+        </View>
+        <IconButton
+          icon={Plus}
+          label={t('pomodoro.settings.increase', { label })}
+          isDisabled={value >= maximum}
+          onPress={() => stepBy(1)}
+        />
+      </View>
+      {errorMessage ? <InlineMessage tone="error" text={errorMessage} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1, paddingHorizontal: SPACING.xs },
+  field: { width: 56, flexDirection: 'row' },
+  input: { textAlign: 'center' },
+});

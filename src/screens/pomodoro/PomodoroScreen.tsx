@@ -1,0 +1,95 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useOpenRoute } from '../../features/navigation/useOpenRoute';
+import { isRunning } from '../../features/pomodoro/pomodoroMachine';
+import { selectSession } from '../../features/pomodoro/pomodoroSlice';
+import { TimerButton } from '../../features/pomodoro/TimerButton';
+import { selectNowMs, selectTimeFormat } from '../../features/system/systemSlice';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { SPACING } from '../../theme/scales';
+import { formatTime } from '../../utils/dateTime';
+import { AlertWarning } from './AlertWarning';
+import { RoundProgress } from './RoundProgress';
+import { TimerDial } from './TimerDial';
+
+function TimerControls() {
+  const session = useAppSelector(selectSession);
+  const isIdle = session.phase === 'idle';
+  return (
+    <View style={styles.controls}>
+      <TimerButton control="reset" size={60} isDisabled={isIdle} />
+      <TimerButton control={isRunning(session) ? 'pause' : 'start'} size={80} />
+      <TimerButton control="skip" size={60} isDisabled={isIdle} />
+    </View>
+  );
+}
+
+export function PomodoroScreen() {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const { isLandscape, isCompact } = useWindowLayout();
+  const time = formatTime(useAppSelector(selectNowMs), useAppSelector(selectTimeFormat));
+
+  return (
+    <Screen
+      isFullWidth={isLandscape}
+      closeIcon={ChevronDown}
+      headerCenter={
+        !isLandscape && (
+          <AppText size={16} color="secondaryText" maxScale={1.4}>
+            {time}
+          </AppText>
+        )
+      }
+      headerAction={
+        <IconButton
+          icon={SlidersHorizontal}
+          label={t('pomodoro.settings.title')}
+          onPress={() => openRoute({ name: 'pomodoroSettings' })}
+        />
+      }
+    >
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <TimerDial />
+        <View
+          style={[
+            styles.panel,
+            !isCompact && styles.spaciousPanel,
+            isLandscape && styles.landscapePanel,
+          ]}
+        >
+          {isLandscape && (
+            <AppText variant="hero" size={44} weight="Regular" maxScale={1} align="center">
+              {time}
+            </AppText>
+          )}
+          <RoundProgress />
+          <TimerControls />
+          <AlertWarning />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, padding: SPACING.lg, paddingTop: 0, pointerEvents: 'box-none' },
+  // The header has only its two corner buttons, so the dial can use that height too.
+  landscapeBody: {
+    flexDirection: 'row',
+    marginTop: -48,
+    marginHorizontal: 64,
+    paddingBottom: SPACING.sm,
+  },
+  panel: { gap: SPACING.lg },
+  spaciousPanel: { gap: 56, paddingBottom: SPACING.xl },
+  landscapePanel: { flex: 1, justifyContent: 'center', gap: SPACING.lg },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 28 },
+});

@@ -1,0 +1,106 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { Card } from '../../components/Card';
+import { DragHandle } from '../../components/DragHandle';
+import { ListRow } from '../../components/ListRow';
+import { ScreenList } from '../../components/ScreenContent';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SpringPressable } from '../../components/SpringPressable';
+import { useDragToClose } from '../../components/useDragToClose';
+import { AppText } from '../../components/AppText';
+import { selectTodoGroups } from '../../features/todos/todosSlice';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLayer } from '../../hooks/useLayer';
+import { MIN_TOUCH_SIZE } from '../../theme/scales';
+import { RecentNotifications } from './RecentNotifications';
+import { TodoComposer } from './TodoComposer';
+import { TodoRow } from './TodoRow';
+import { useGlanceHeading } from './useGlanceHeading';
+
+function TodayHeader() {
+  const { t } = useTranslation();
+  const { today } = useAppSelector(selectTodoGroups);
+  const doneCount = today.filter(({ completedOn }) => completedOn !== null).length;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('todos.today')}
+        trailing={
+          today.length > 0 && (
+            <AppText size={14} color="secondaryText">
+              {t('todos.progress', { doneCount, totalCount: today.length })}
+            </AppText>
+          )
+        }
+      />
+      {today.length === 0 && (
+        <Card>
+          <ListRow color="secondaryText" title={t('todos.empty')} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function QuickGlanceScreen() {
+  const { t } = useTranslation();
+  const { requestClose } = useLayer();
+  const heading = useGlanceHeading();
+  const groups = useAppSelector(selectTodoGroups);
+  const rows = useMemo(
+    () =>
+      [groups.today, groups.upcoming].flatMap((todos) =>
+        todos.map((todo, index) => ({ todo, index, count: todos.length })),
+      ),
+    [groups],
+  );
+  const dragOffset = useSharedValue(0);
+  const drag = useDragToClose(dragOffset);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  return (
+    <Animated.View style={[styles.screen, dragStyle]}>
+      <ScreenFrame footer={<TodoComposer />}>
+        <GestureDetector gesture={drag}>
+          <Animated.View collapsable={false}>
+            <SpringPressable
+              aria-label={t('common.close')}
+              onPress={requestClose}
+              style={styles.handle}
+            >
+              <DragHandle />
+            </SpringPressable>
+          </Animated.View>
+        </GestureDetector>
+        <ScreenList
+          {...heading}
+          header={
+            <>
+              <RecentNotifications />
+              <TodayHeader />
+            </>
+          }
+          data={rows}
+          keyExtractor={({ todo }) => todo.id}
+          renderItem={({ item: row }) => (
+            <>
+              {row.todo === groups.upcoming[0] && <SectionHeader title={t('todos.upcoming')} />}
+              <TodoRow {...row} />
+            </>
+          )}
+        />
+      </ScreenFrame>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  handle: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

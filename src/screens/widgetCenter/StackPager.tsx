@@ -1,0 +1,104 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+
+import { InertView } from '../../components/InertView';
+import { PRESET_HEIGHTS, type WidgetStack } from '../../features/widgets/widgetLayout';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { RADIUS, SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
+import { WidgetPage } from './WidgetPage';
+
+const PAN_THRESHOLD = 12;
+
+/** Leaves vertical drags to the list, and to a widget's own scrolling content. */
+function restrictToHorizontal(gesture: CarouselPanGesture): void {
+  gesture
+    .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
+    .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD]);
+}
+
+function PagedWidgets({ stack: { widgets, heightPreset } }: { stack: WidgetStack }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { contentWidth } = useWindowLayout();
+  const carouselRef = useRef<CarouselRef>(null);
+  const [pageIndex, setPageIndex] = useState(0);
+
+  const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {
+    if (nativeEvent.actionName === 'increment') carouselRef.current?.next();
+    else carouselRef.current?.prev();
+  };
+
+  return (
+    <>
+      <View style={styles.viewport}>
+        <Carousel
+          ref={carouselRef}
+          data={widgets}
+          keyExtractor={({ id }) => id}
+          // A looped page is a second view of the same id, and only the newest view gets updates.
+          loop={false}
+          onConfigurePanGesture={restrictToHorizontal}
+          onSnapToItem={setPageIndex}
+          renderItem={({ item }) => <WidgetPage widget={item} />}
+          style={{ width: contentWidth - 2 * SPACING.lg, height: PRESET_HEIGHTS[heightPreset] }}
+        />
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={t('widgets.page', { pageNumber: pageIndex + 1, pageCount: widgets.length })}
+        accessibilityActions={[
+          { name: 'increment', label: t('widgets.nextPage') },
+          { name: 'decrement', label: t('widgets.previousPage') },
+        ]}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={styles.dots}
+      >
+        {widgets.map(({ id }, index) => (
+          <View
+            key={id}
+            style={[
+              styles.dot,
+              { backgroundColor: index === pageIndex ? colors.accent : colors.track },
+            ]}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+interface StackPagerProps {
+  stack: WidgetStack;
+  isInteractive: boolean;
+}
+
+export function StackPager({ stack, isInteractive }: StackPagerProps) {
+  const [firstWidget, secondWidget] = stack.widgets;
+  return (
+    <InertView isInert={!isInteractive} style={styles.stack}>
+      {secondWidget ? (
+        // The key resets the page when the stack gains or loses a widget.
+        <PagedWidgets key={stack.widgets.length} stack={stack} />
+      ) : (
+        <View style={[styles.viewport, { height: PRESET_HEIGHTS[stack.heightPreset] }]}>
+          {firstWidget && <WidgetPage widget={firstWidget} />}
+        </View>
+      )}
+    </InertView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { marginBottom: SPACING.md },
+  viewport: { overflow: 'hidden', borderRadius: RADIUS.sheet },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingTop: 10 },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.full },
+});

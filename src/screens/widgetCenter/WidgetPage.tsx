@@ -1,0 +1,68 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { useOpenRoute } from '../../features/navigation/useOpenRoute';
+import type { WidgetSlot } from '../../features/widgets/widgetLayout';
+import { selectWidgetStatus } from '../../features/widgets/widgetsSelectors';
+import { removeWidget } from '../../features/widgets/widgetsThunks';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
+
+/** The widget's own view, or a named placeholder while it is loading, missing or locked. */
+export function WidgetPage({ widget }: { widget: WidgetSlot }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { WidgetView } = useServices().views;
+  const dispatch = useAppDispatch();
+  const openRoute = useOpenRoute();
+  const status = useAppSelector((state) => selectWidgetStatus(state, widget));
+  if (status === 'live') return <WidgetView widgetId={widget.systemWidgetId} style={styles.page} />;
+
+  return (
+    <View style={[styles.page, styles.placeholder, { backgroundColor: colors.card }]}>
+      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {status === 'missing' && <Icon icon={Unplug} size={26} color="secondaryText" />}
+      {status === 'locked' && <Icon icon={Sparkles} size={26} color="accent" />}
+      <View style={styles.text}>
+        <AppText variant="row" maxScale={1.3} numberOfLines={1}>
+          {widget.label}
+        </AppText>
+        <AppText variant="detail" color="secondaryText" maxScale={1.3} numberOfLines={2}>
+          {t(`widgets.statuses.${status}`)}
+        </AppText>
+      </View>
+      {status === 'missing' && (
+        <Button
+          variant="link"
+          label={t('widgets.remove')}
+          onPress={() => void dispatch(removeWidget(widget))}
+        />
+      )}
+      {status === 'locked' && (
+        <Button
+          variant="link"
+          label={t('widgets.unlock')}
+          onPress={() => openRoute({ name: 'paywall' })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  placeholder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: SPACING.lg,
+  },
+  text: { flex: 1 },
+});
