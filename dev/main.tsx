@@ -1,0 +1,33 @@
+import { createRoot } from 'react-dom/client';
+import { createLauncherRunner } from './launcherRunner';
+import { loadFonts } from './preview/loadFonts';
+import { openPhone } from './preview/openPhone';
+import { Preview } from './preview/Preview';
+import { prepareLauncher } from './preview/prepareLauncher';
+import { parseQueryOptions } from './preview/queryOptions';
+import { keepPhoneSaved, loadSavedPhone } from './preview/savedPhone';
+import { exposeOnWindow } from './preview/windowApi';
+import './preview/preview.css';
+
+const options = parseQueryOptions(location.search);
+// A scenario neither reads nor overwrites the saved phone.
+const isPersistent = options.scenario === null;
+const snapshot = isPersistent ? loadSavedPhone() : undefined;
+const phone = openPhone(options, snapshot);
+const runner = createLauncherRunner(phone);
+
+async function startPreview(): Promise<void> {
+  await loadFonts();
+  const container = document.getElementById('root') as HTMLElement;
+  createRoot(container).render(<Preview phone={phone} runner={runner} options={options} />);
+  await prepareLauncher(phone, runner, options, snapshot !== undefined);
+  if (isPersistent) keepPhoneSaved(phone);
+  document.body.classList.add('is-ready');
+}
+
+const ready = startPreview();
+exposeOnWindow(phone, runner, ready);
+ready.catch((error: unknown) => {
+  document.body.textContent = String(error);
+  reportError(error);
+});

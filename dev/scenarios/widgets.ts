@@ -1,0 +1,7 @@
+import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import type { Scenarios } from './ScenarioContext';
+
+export const WIDGET_SCENARIOS: Scenarios = {
+  widgets: fromLivedIn({ name: 'widgetCenter' }),
+  'widgets-empty': fromFreshInstall({ name: 'widgetCenter' }),
+};
