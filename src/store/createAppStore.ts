@@ -1,4 +1,4 @@
-import { configureStore, type Reducer, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import { configureStore, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { AppDatabase } from '../database/AppDatabase';
@@ -28,11 +28,8 @@ export function createAppStore(services: Services) {
   };
 
   const store: AppStore = configureStore({
-    reducer: persistReducer(persistence.config, rootReducer) as Reducer<
-      RootState,
-      UnknownAction,
-      Partial<RootState>
-    >,
+    // redux-persist's type adds `_persist`, which no selector reads, and rejects a partial preloaded state.
+    reducer: persistReducer(persistence.config, rootReducer) as unknown as typeof rootReducer,
     preloadedState: { system: readSystemState(services) },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
