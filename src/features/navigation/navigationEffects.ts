@@ -1,7 +1,9 @@
+import { Keyboard } from 'react-native';
+
 import type { EffectScope } from '../../store/createEffectScope';
 import { homePressed } from '../../store/events';
 import type { RootState } from '../../store/types';
-import { selectIsRouteOpen } from './navigationSlice';
+import { selectIsRouteOpen, selectTopLayer } from './navigationSlice';
 import { goBack } from './navigationThunks';
 
 const selectIsSecureRouteOpen = (state: RootState) =>
@@ -11,6 +13,12 @@ export function startNavigation({ dispatch, services, observe, addCleanup }: Eff
   const { launcherWindow } = services;
   addCleanup(launcherWindow.subscribeToHomePress(() => dispatch(homePressed())));
   addCleanup(launcherWindow.subscribeToBackPress(() => dispatch(goBack())));
+
+  // Before the new layer renders, so that its own input can take the focus.
+  observe(
+    (state) => selectTopLayer(state)?.key,
+    () => Keyboard.dismiss(),
+  );
 
   // Android takes the Recents snapshot after the pause, when the vault's last frame may still be
   // on screen. The flag is therefore cleared only in the foreground.

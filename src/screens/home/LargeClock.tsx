@@ -16,7 +16,8 @@ import { formatClockParts, formatDate, formatTime } from '../../utils/dateTime';
 import { useGestureActions } from './useGestureActions';
 
 const MIN_CLOCK_SIZE = 32;
-const MAX_TOP_MARGIN = 64;
+/** As a share of the window's height, so that the clock stays put when the player appears. */
+const TOP_MARGIN_RATIO = 0.04;
 /** The date and the chip below the digits. */
 const RESERVED_HEIGHT = 86;
 const DAY_PERIOD_WIDTH = 44;
@@ -30,7 +31,7 @@ export const LargeClock = memo(function LargeClock({ availableHeight }: LargeClo
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const gestureActions = useGestureActions();
-  const { contentWidth } = useWindowLayout();
+  const { contentWidth, height } = useWindowLayout();
   const nowMs = useAppSelector(selectNowMs);
   const format = useAppSelector(selectTimeFormat);
   const { digits, dayPeriod } = formatClockParts(nowMs, format);
@@ -40,7 +41,7 @@ export const LargeClock = memo(function LargeClock({ availableHeight }: LargeClo
   const { size: fullSize, leading } = TEXT_VARIANTS.clock;
   const freeHeight = (availableHeight ?? Infinity) - RESERVED_HEIGHT;
   const size = clamp(freeHeight / leading, MIN_CLOCK_SIZE, fullSize);
-  const marginTop = clamp((freeHeight - size * leading) * 0.25, 0, MAX_TOP_MARGIN);
+  const marginTop = clamp(freeHeight - size * leading, 0, height * TOP_MARGIN_RATIO);
 
   return (
     <SpringPressable
