@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import initSqlJs from 'sql.js';
 import { createLauncherDriver } from '../dev/launcherDriver';
 import { createLauncherRunner } from '../dev/launcherRunner';
@@ -41,7 +41,7 @@ async function perform(action: () => unknown): Promise<void> {
 
 /** A key acts on touch-down through a native gesture, so it is pressed as TalkBack presses it. */
 function activateKey(label: string, actionName: 'activate' | 'longpress'): Promise<void> {
-  const key = screen.getByRole('button', { name: label });
+  const key = within(screen.getByTestId('keypad')).getByRole('button', { name: label });
   return perform(() => fireEvent(key, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 

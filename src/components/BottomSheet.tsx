@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntrance } from '../hooks/useEntrance';
 import { useLayer } from '../hooks/useLayer';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
@@ -38,6 +39,7 @@ export function BottomSheet({
   const [viewport, handleViewportLayout] = useMeasuredSize();
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = viewport !== null && contentHeight > viewport.height + 1;
+  useAnnouncement(label);
 
   const entrance = useEntrance();
   const dragOffset = useSharedValue(0);

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/scales';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,7 +15,7 @@ const TONES = {
   info: { icon: Info, color: 'secondaryText' },
 } as const;
 
-export type MessageTone = keyof typeof TONES;
+type MessageTone = keyof typeof TONES;
 
 interface InlineMessageProps {
   text: string;
@@ -23,8 +24,9 @@ interface InlineMessageProps {
 
 export function InlineMessage({ text, tone }: InlineMessageProps) {
   const { icon, color } = TONES[tone];
+  useAnnouncement(tone === 'info' ? null : text);
   return (
-    <View aria-live={tone === 'info' ? 'off' : 'polite'} style={styles.message}>
+    <View style={styles.message}>
       <View style={styles.icon}>
         <Icon icon={icon} size={16} color={color} />
       </View>

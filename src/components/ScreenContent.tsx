@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/scales';
 import { AppText } from './AppText';
 
@@ -10,6 +11,7 @@ interface ScreenTitleProps {
 }
 
 function ScreenTitle({ title, subtitle }: ScreenTitleProps) {
+  useAnnouncement(title);
   return (
     <View style={styles.title}>
       <AppText role="heading" variant="title" numberOfLines={2}>

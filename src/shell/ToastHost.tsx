@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { selectToast, type Toast } from '../features/toast/toastSlice';
 import { undoTodoDeletion } from '../features/todos/todosThunks';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useEntrance } from '../hooks/useEntrance';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/scales';
@@ -21,6 +22,7 @@ function ToastCapsule({ toast: { message, deletedTodo } }: { toast: Toast }) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const progress = useEntrance();
+  useAnnouncement(message);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.9 + 0.1 * progress.get() }],
@@ -33,7 +35,6 @@ function ToastCapsule({ toast: { message, deletedTodo } }: { toast: Toast }) {
   return (
     <View style={[styles.container, position]}>
       <Animated.View
-        aria-live="polite"
         style={[
           styles.capsule,
           { backgroundColor: colors.card, borderColor: colors.track },

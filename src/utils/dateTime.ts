@@ -74,7 +74,8 @@ export function getLocalDate(timeMs: number, timeZone: string): LocalDate {
 
 export function getLocalHour(timeMs: number, timeZone: string): number {
   const formatter = getFormatter('en-US', { hour: 'numeric', hourCycle: 'h23', timeZone });
-  return Number(getPart(formatter.formatToParts(timeMs), 'hour'));
+  // Hermes may report midnight as 24, whatever `hourCycle` says.
+  return Number(getPart(formatter.formatToParts(timeMs), 'hour')) % 24;
 }
 
 export function getDayDifference(from: LocalDate, to: LocalDate): number {

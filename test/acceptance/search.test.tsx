@@ -1,7 +1,7 @@
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { renderLauncher } from '../renderLauncher';
 
-test('typing 2-2-5 on a fresh install lists Calculator', async () => {
+test('acceptance check 1: typing 2-2-5 on a fresh install lists Calculator', async () => {
   const { pressDigits, getResultLabels } = await renderLauncher();
 
   await pressDigits('225');
@@ -9,7 +9,7 @@ test('typing 2-2-5 on a fresh install lists Calculator', async () => {
   expect(getResultLabels()).toContain('Calculator');
 });
 
-test('Maps ranks above Mail after 10 launches, also in the next process', async () => {
+test('acceptance check 2: Maps ranks above Mail after 10 launches, also in the next process', async () => {
   const { pressDigits, pressButton, pressHome, restartProcess, getResultLabels } =
     await renderLauncher({ apps: [{ name: 'Mail' }, { name: 'Maps' }] });
   await pressDigits('6');
@@ -27,7 +27,7 @@ test('Maps ranks above Mail after 10 launches, also in the next process', async 
   expect(getResultLabels()).toEqual(['Maps', 'Mail']);
 });
 
-test('Quick Open opens the only match of 7-4-6 within 0.5 s', async () => {
+test('acceptance check 3: Quick Open opens the only match of 7-4-6 within 0.5 s', async () => {
   const { phone, perform, dispatch, pressDigits, advanceTime } = await renderLauncher({
     // "Phone" starts with 7-4-6 too.
     preparePhone: (phone) => phone.apps.setAppEnabled('Phone', false),

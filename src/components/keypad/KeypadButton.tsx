@@ -46,10 +46,11 @@ export function KeypadButton({
         .enabled(!isDisabled)
         .runOnJS(true)
         .minDuration(LONG_PRESS_DELAY_MS)
-        .onBegin(() => {
-          onPress();
+        // Unlike `onBegin`, this also fires for a second finger on the same key.
+        .onTouchesDown(() => {
           haptics.playEffect('keyPress');
           pressure.set(1);
+          onPress();
         })
         .onStart(() => {
           if (!longPress) return;

@@ -4,6 +4,7 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/scales';
 import { formatDigits } from '../../utils/formatDigits';
 import type { ItemHandlers } from '../library/useItemHandlers';
@@ -22,11 +23,13 @@ interface SearchResultsProps {
 
 function NoMatch({ digits, hint }: { digits: string; hint: string }) {
   const { t } = useTranslation();
+  const message = t('home.noMatch', { digits: formatDigits(digits) });
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" style={styles.noMatch}>
+    <View style={styles.noMatch}>
       <Icon icon={SearchX} size={28} color="secondaryText" />
       <AppText variant="large" weight="Medium" align="center" maxScale={1.4} numberOfLines={2}>
-        {t('home.noMatch', { digits: formatDigits(digits) })}
+        {message}
       </AppText>
       <AppText color="secondaryText" align="center" maxScale={1.4}>
         {hint}

@@ -16,8 +16,8 @@ const IdleContent = memo(function IdleContent() {
   const [clockArea, handleClockAreaLayout] = useMeasuredSize();
   return (
     <HomeSwipes>
-      <EmptySpace />
       <View onLayout={handleClockAreaLayout} style={styles.clockArea}>
+        <EmptySpace />
         <LargeClock availableHeight={clockArea?.height ?? null} />
         <StatusChip />
       </View>
@@ -46,12 +46,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     overflow: 'hidden',
     paddingHorizontal: SPACING.lg,
-    pointerEvents: 'box-none',
   },
   bottomArea: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
-    pointerEvents: 'box-none',
   },
 });

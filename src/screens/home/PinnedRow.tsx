@@ -11,7 +11,7 @@ function FirstUseHint() {
   const usageById = useAppSelector(selectUsageById);
   if (Object.keys(usageById).length > 0) return null;
   return (
-    <AppText align="center" size={14} maxScale={1.3} style={styles.hint}>
+    <AppText align="center" size={14} maxScale={1.3}>
       {t('home.firstUseHint')}
     </AppText>
   );
@@ -31,7 +31,6 @@ export function PinnedRow() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', pointerEvents: 'box-none' },
-  emptySlot: { width: '25%', pointerEvents: 'none' },
-  hint: { pointerEvents: 'none' },
+  row: { flexDirection: 'row' },
+  emptySlot: { width: '25%' },
 });

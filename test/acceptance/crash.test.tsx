@@ -1,0 +1,47 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { getSafeAreaMetrics, DISPLAY_SIZES } from '../../dev/phone/display';
+import { App } from '../../src/App';
+import { renderLauncher } from '../renderLauncher';
+import { queryButton } from './support/home';
+
+/** Renders the app with a native view that throws while `fault.isActive`. */
+async function renderWithFaultyView() {
+  const app = await renderLauncher();
+  screen.unmount();
+  const fault = { isActive: true };
+  const { services } = app.launcher;
+
+  function GradientView() {
+    if (fault.isActive) throw new Error('The view failed to render');
+    return null;
+  }
+
+  // React reports each error that a boundary catches.
+  const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const launcher = {
+    ...app.launcher,
+    services: { ...services, views: { ...services.views, GradientView } },
+  };
+  render(<App launcher={launcher} safeAreaMetrics={getSafeAreaMetrics(DISPLAY_SIZES.phone)} />);
+  errorSpy.mockRestore();
+  return { ...app, fault };
+}
+
+test('after a crash, Try again returns to Home', async () => {
+  const { fault, pressButton } = await renderWithFaultyView();
+  expect(screen.getByText('Ninekey hit a problem')).toBeOnTheScreen();
+  fault.isActive = false;
+
+  await pressButton('Try again');
+
+  expect(queryButton('Menu')).toBeOnTheScreen();
+});
+
+test("after a crash, Android's settings can be opened", async () => {
+  const { phone, pressButton } = await renderWithFaultyView();
+
+  await pressButton('Open Android settings');
+
+  expect(phone.faults.getCallCount('permissions.openSystemSettings')).toBe(1);
+});

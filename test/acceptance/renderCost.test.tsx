@@ -1,0 +1,92 @@
+import { render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { DISPLAY_SIZES, getSafeAreaMetrics } from '../../dev/phone/display';
+import { App } from '../../src/App';
+import { selectSearchIndex } from '../../src/features/search/searchSelectors';
+import { renderLauncher } from '../renderLauncher';
+import { launchByKeypad } from './support/home';
+
+const MINUTE_MS = 60_000;
+
+async function renderWithProfiler() {
+  const app = await renderLauncher();
+  screen.unmount();
+  const handleCommit = jest.fn();
+  render(
+    <Profiler id="app" onRender={handleCommit}>
+      <App launcher={app.launcher} safeAreaMetrics={getSafeAreaMetrics(DISPLAY_SIZES.phone)} />
+    </Profiler>,
+  );
+  await app.advanceTime(1000);
+  handleCommit.mockClear();
+  return { ...app, handleCommit };
+}
+
+/** A host element gets a new props object whenever its component renders. */
+function getPropsOf(text: string): unknown {
+  return screen
+    .getAllByText(text, { includeHiddenElements: true })
+    .map(({ props }) => props.style as unknown)[0];
+}
+
+test('each key press is one React commit', async () => {
+  const { pressDigits, advanceTime, handleCommit } = await renderWithProfiler();
+
+  await pressDigits('2252');
+  await advanceTime(1000);
+
+  expect(handleCommit).toHaveBeenCalledTimes(4);
+});
+
+test.each([
+  ['the digit keys', 'PQRS'],
+  ['the large clock', 'Sunday 10 January'],
+])('the first key press does not render %s again', async (_part, text) => {
+  const { pressDigits } = await renderLauncher();
+  const props = getPropsOf(text);
+
+  await pressDigits('2');
+
+  expect(getPropsOf(text)).toBe(props);
+});
+
+test.each([
+  ['the keypad', 'OK'],
+  ['the small clock', 'Sun 10 Jan'],
+])('a further key press does not render %s again', async (_part, text) => {
+  const { pressDigits } = await renderLauncher();
+  await pressDigits('2');
+  const props = getPropsOf(text);
+
+  await pressDigits('25');
+
+  expect(getPropsOf(text)).toBe(props);
+});
+
+test('a launch does not encode the labels again', async () => {
+  const app = await renderLauncher();
+  const { encodedLabels } = selectSearchIndex(app.getState());
+
+  await launchByKeypad(app, 'Maps');
+
+  expect(selectSearchIndex(app.getState()).encodedLabels).toBe(encodedLabels);
+});
+
+test('an idle Home renders once a minute', async () => {
+  const { advanceTime, handleCommit } = await renderWithProfiler();
+
+  for (let step = 0; step < 30; step++) await advanceTime(MINUTE_MS / 10);
+
+  expect(handleCommit).toHaveBeenCalledTimes(3);
+});
+
+test('no timer is pending in the background', async () => {
+  const app = await renderLauncher();
+  await app.pressDigits('225');
+  await app.pressKey('OK');
+
+  await app.advanceTime(1000);
+
+  expect(jest.getTimerCount()).toBe(0);
+});
