@@ -18,7 +18,8 @@ export type ScreenRoute =
   | { name: 'folderAppPicker'; folderId: string }
   | { name: 'folderEditor'; folderId: string }
   | { name: 'folders' }
-  | { name: 'launchCountdown'; appId: string }
+  /** With `notificationKey`, the countdown leads to that notification and not to the app's main screen. */
+  | { name: 'launchCountdown'; appId: string; notificationKey?: string }
   | { name: 'licenses' }
   | { name: 'mediaAppPicker' }
   | { name: 'mediaFilter' }
