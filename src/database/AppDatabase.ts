@@ -1,10 +1,12 @@
 import type { Database, DatabaseFile, SqlStatement } from '../services/Database';
 import { ServiceError } from '../services/ServiceError';
+import { TaskQueue } from '../utils/TaskQueue';
 import { migrateDatabase } from './migrateDatabase';
 
 /** The migrated database. Every call rejects with `UNAVAILABLE` while it is not open. */
 export class AppDatabase implements Database {
   private readonly file: DatabaseFile;
+  private readonly transactionQueue = new TaskQueue();
   private connection: Database | null = null;
   private deferredStatements: SqlStatement[] = [];
 
@@ -25,21 +27,20 @@ export class AppDatabase implements Database {
   /** Stops all access, so that rows that could not be read are not overwritten either. */
   disconnect(): void {
     this.connection = null;
+    this.deferredStatements = [];
   }
 
   async queryRows<Row>(statement: SqlStatement): Promise<Row[]> {
     return this.getConnection().queryRows<Row>(statement);
   }
 
-  async executeTransaction(statements: readonly SqlStatement[]): Promise<void> {
-    const connection = this.getConnection();
-    const deferredStatements = this.deferredStatements.splice(0);
-    try {
-      await connection.executeTransaction([...deferredStatements, ...statements]);
-    } catch (error) {
-      this.deferredStatements = [...deferredStatements, ...this.deferredStatements];
-      throw error;
-    }
+  /** One at a time, so that a deferred statement is never retried after a newer one has committed. */
+  executeTransaction(statements: readonly SqlStatement[]): Promise<void> {
+    return this.transactionQueue.run(async () => {
+      const deferredCount = this.deferredStatements.length;
+      await this.getConnection().executeTransaction([...this.deferredStatements, ...statements]);
+      this.deferredStatements.splice(0, deferredCount);
+    });
   }
 
   /**
@@ -50,6 +51,19 @@ export class AppDatabase implements Database {
     this.getConnection();
     this.deferredStatements = [...this.deferredStatements, ...statements];
     await this.executeTransaction([]);
+  }
+
+  async retryDeferredStatements(): Promise<void> {
+    if (this.deferredStatements.length > 0) await this.executeTransaction([]);
+  }
+
+  /** Preserves a corrupt file under another name, and opens an empty database. */
+  replaceFile(): Promise<void> {
+    return this.transactionQueue.run(async () => {
+      this.disconnect();
+      await this.file.quarantine();
+      await this.open();
+    });
   }
 
   private getConnection(): Database {

@@ -2,7 +2,6 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { AppDatabase } from '../database/AppDatabase';
-import { storageIssueDetected } from '../features/storage/storageSlice';
 import { readSystemState } from '../features/system/systemSlice';
 import type { Services } from '../services/Services';
 import { TaskQueue } from '../utils/TaskQueue';
@@ -13,8 +12,8 @@ import type { AppDispatch, RootState, ThunkContext } from './types';
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services) {
-  const persistence = createPersistence(services.keyValueStorage, (issue) =>
-    store.dispatch(storageIssueDetected(issue)),
+  const persistence = createPersistence(services.keyValueStorage, (action) =>
+    store.dispatch(action),
   );
 
   const context: ThunkContext = {
@@ -23,7 +22,7 @@ export function createAppStore(services: Services) {
     writeQueue: new TaskQueue(),
     flushPersistedState: async () => {
       await persistor.flush();
-      return persistence.isLastWriteSuccessful();
+      return persistence.writeLatestText();
     },
   };
 

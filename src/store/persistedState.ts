@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { onboardingSchema, onboardingSlice } from '../features/onboarding/onboardingSlice';
+import { onboardingSchema } from '../features/onboarding/onboardingSlice';
 import { pomodoroStateSchema } from '../features/pomodoro/pomodoroSchemas';
 import { pomodoroSlice } from '../features/pomodoro/pomodoroSlice';
 import { entitlementSchema, FREE_ENTITLEMENT } from '../features/premium/entitlement';
@@ -11,7 +11,8 @@ const PERSISTED_SLICES = {
   settings: { schema: settingsSchema, defaults: DEFAULT_SETTINGS },
   entitlement: { schema: entitlementSchema, defaults: FREE_ENTITLEMENT },
   pomodoro: { schema: pomodoroStateSchema, defaults: pomodoroSlice.getInitialState() },
-  onboarding: { schema: onboardingSchema, defaults: onboardingSlice.getInitialState() },
+  // Stored text means that this is not the first run, so a damaged step does not restart onboarding.
+  onboarding: { schema: onboardingSchema, defaults: { step: null } },
 };
 
 export const PERSISTED_SLICE_NAMES = Object.keys(
@@ -19,6 +20,7 @@ export const PERSISTED_SLICE_NAMES = Object.keys(
 ) as (keyof typeof PERSISTED_SLICES)[];
 
 const objectSchema = z.record(z.string(), z.unknown());
+type Fields = z.infer<typeof objectSchema>;
 
 /**
  * Validates redux-persist's stored text: a JSON object with one JSON string for each slice. A missing
@@ -27,31 +29,35 @@ const objectSchema = z.record(z.string(), z.unknown());
 export function parsePersistedState(text: string) {
   let isDamaged = false;
 
-  const parseObject = (json: unknown): Record<string, unknown> => {
-    if (json === undefined) return {};
-    const { data } = objectSchema.safeParse(typeof json === 'string' ? parseJson(json) : undefined);
+  const parseObject = (value: unknown): Fields => {
+    const { data } = objectSchema.safeParse(value);
     isDamaged ||= !data;
     return data ?? {};
   };
 
-  const parseSlice = (json: unknown, schema: z.ZodObject, defaults: object) => {
-    const storedFields = parseObject(json);
-    const fields: Record<string, unknown> = { ...defaults };
+  const parseFields = (storedFields: Fields, schema: z.ZodObject, defaults: Fields): Fields => {
+    const fields = { ...defaults };
     for (const [name, fieldSchema] of Object.entries<z.ZodType>(schema.shape)) {
       if (!(name in storedFields)) continue;
-      const result = fieldSchema.safeParse(storedFields[name]);
+      const value = storedFields[name];
+      if (fieldSchema instanceof z.ZodObject) {
+        fields[name] = parseFields(parseObject(value), fieldSchema, defaults[name] as Fields);
+        continue;
+      }
+      const result = fieldSchema.safeParse(value);
       if (result.success) fields[name] = result.data;
       else isDamaged = true;
     }
     return fields;
   };
 
-  const storedSlices = parseObject(text);
+  const storedSlices = parseObject(parseJson(text));
   const state = Object.fromEntries(
-    Object.entries(PERSISTED_SLICES).map(([name, { schema, defaults }]) => [
-      name,
-      parseSlice(storedSlices[name], schema, defaults),
-    ]),
+    Object.entries(PERSISTED_SLICES).map(([name, { schema, defaults }]) => {
+      const { [name]: json = '{}' } = storedSlices;
+      const storedFields = parseObject(typeof json === 'string' ? parseJson(json) : undefined);
+      return [name, parseFields(storedFields, schema, defaults)];
+    }),
   );
   return { state, isDamaged };
 }

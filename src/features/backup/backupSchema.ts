@@ -16,7 +16,8 @@ import { MAX_SHORTCUT_LABEL_LENGTH, SHORTCUT_TYPES } from '../shortcuts/shortcut
 export const FORMAT_VERSION = 1;
 export const MAX_BACKUP_BYTES = 5 * 1024 * 1024;
 
-const idSchema = z.string().min(1).max(100);
+// Ids become object keys in the store, so `__proto__` must not be one.
+const idSchema = z.string().regex(/^[a-z0-9][\w-]{0,99}$/i);
 const packageNameSchema = z.string().regex(/^[\w.]{1,255}$/);
 
 /** Profile ids differ between phones, so the file names only the kind of profile. */

@@ -1,7 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RootState } from '../../store/types';
-import { routeOpened } from '../navigation/navigationSlice';
+import { routeOpened, routeReplaced } from '../navigation/navigationSlice';
 import type { Backup } from './backupSchema';
 import type { BackupProblem } from './parseBackup';
 import type { RestoreSummary } from './planRestore';
@@ -24,7 +24,7 @@ export const backupSlice = createSlice({
   },
   extraReducers: (builder) =>
     // The passkey authorises one operation, so an abandoned review must not be resumed later.
-    builder.addCase(routeOpened, (state, { payload }) =>
+    builder.addMatcher(isAnyOf(routeOpened, routeReplaced), (state, { payload }) =>
       payload.name === 'backup' ? initialState : state,
     ),
 });
@@ -32,3 +32,6 @@ export const backupSlice = createSlice({
 export const { stageEntered } = backupSlice.actions;
 
 export const selectBackupStage = (state: RootState) => state.backup.stage;
+
+export const selectIsBackupBusy = (state: RootState) =>
+  ['exporting', 'picking', 'restoring'].includes(selectBackupStage(state).name);

@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n/i18n';
 import type { Documents } from '../../services/Documents';
+import { getErrorCode } from '../../services/ServiceError';
 import type { AsyncThunk } from '../../store/types';
 import { logError } from '../../utils/logError';
 import { selectAppEntries } from '../apps/appsSelectors';
@@ -8,8 +9,8 @@ import { selectToday } from '../system/systemSlice';
 import { toastShown } from '../toast/toastSlice';
 import { loadPasskeyState } from '../vault/vaultConfigThunks';
 import { MAX_BACKUP_BYTES } from './backupSchema';
-import { stageEntered } from './backupSlice';
-import { createBackup } from './createBackup';
+import { selectIsBackupBusy, stageEntered } from './backupSlice';
+import { createBackup, serializeBackup } from './createBackup';
 import { parseBackup } from './parseBackup';
 import { planRestore } from './planRestore';
 
@@ -19,14 +20,15 @@ export const exportBackup =
   async (dispatch, getState, { appVersion, clock, documents }) => {
     dispatch(stageEntered({ name: 'exporting' }));
     try {
-      const text = JSON.stringify(createBackup(getState(), appVersion, clock.getNowMs()), null, 2);
+      const text = serializeBackup(createBackup(getState(), appVersion, clock.getNowMs()));
       const fileName = `ninekey-backup-${selectToday(getState())}.json`;
       if (await documents.saveJsonDocument(fileName, text)) {
         dispatch(toastShown({ message: i18n.t('backup.exported') }));
       }
     } catch (error) {
       logError('Exporting a backup', error);
-      dispatch(toastShown({ message: i18n.t('backup.exportFailed') }));
+      const isFull = getErrorCode(error) === 'STORAGE_FULL';
+      dispatch(toastShown({ message: i18n.t(isFull ? 'storage.full' : 'backup.exportFailed') }));
     }
     dispatch(stageEntered({ name: 'idle' }));
   };
@@ -69,7 +71,8 @@ export const requestBackupOperation =
       return;
     }
     const { status } = await dispatch(loadPasskeyState());
-    if (!selectIsRouteOpen(getState(), 'backup')) return;
+    // The user may have left, or tapped twice, while the passkey state was being read.
+    if (!selectIsRouteOpen(getState(), 'backup') || selectIsBackupBusy(getState())) return;
     if (status !== 'unset') dispatch(routeOpened({ name: 'passkey', intent: { type } }));
     else await dispatch(type === 'exportBackup' ? exportBackup() : pickBackup());
   };

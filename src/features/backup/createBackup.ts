@@ -21,10 +21,15 @@ export function toBackupPackage({ profileId, packageName }: PackageRef): BackupP
 
 export function createBackup(state: RootState, appVersion: string, nowMs: number): Backup {
   const pins = selectPins(state);
+  const shortcuts = selectShortcuts(state);
+  const folders = selectFolders(state);
   // Only apps that the user has set something for, so the file is not a list of installed apps.
   const customizedApps = selectAppEntries(state).filter(
     (app) => app.alias || app.folderId || app.launchDelaySec > 0 || pins.includes(app.id),
   );
+  // A dangling reference is harmless in the store, but would make the whole file invalid.
+  const itemIds = new Set([...customizedApps, ...shortcuts, ...folders].map(({ id }) => id));
+  const isItemId = (id: string | null): id is string => id !== null && itemIds.has(id);
 
   return {
     formatVersion: FORMAT_VERSION,
@@ -37,14 +42,19 @@ export function createBackup(state: RootState, appVersion: string, nowMs: number
       ...toBackupPackage(app),
       activityName: app.activityName,
       alias: app.alias,
-      folderId: app.folderId,
+      folderId: isItemId(app.folderId) ? app.folderId : null,
       launchDelaySec: app.launchDelaySec,
     })),
-    shortcuts: selectShortcuts(state),
-    folders: selectFolders(state).map(({ id, name }) => ({ id, name })),
-    pins: pins.flatMap((itemId, slot) => (itemId ? [{ slot, itemId }] : [])),
+    shortcuts,
+    folders: folders.map(({ id, name }) => ({ id, name })),
+    pins: pins.flatMap((itemId, slot) => (isItemId(itemId) ? [{ slot, itemId }] : [])),
     hiddenPackages: (selectHiddenKeys(state) ?? []).map(parsePackageKey).map(toBackupPackage),
     pomodoroSettings: selectPomodoroSettings(state),
     vaultConfig: { biometricsAllowed: selectBiometricsAllowed(state) },
   };
+}
+
+export function serializeBackup(backup: Backup): string {
+  // `parseBackup` takes a literal U+FFFD for a decoding error, so one in a label is escaped.
+  return `${JSON.stringify(backup, null, 2).replaceAll('\ufffd', '\\ufffd')}\n`;
 }

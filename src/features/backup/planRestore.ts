@@ -30,6 +30,29 @@ function getPortableKey({ packageName, profile }: BackupPackage): string {
   return getPackageKey({ profileId, packageName });
 }
 
+type BackupApp = Backup['apps'][number];
+
+/** Returns the backup's apps by the id of the entry that each applies to. */
+function matchApps(backupApps: BackupApp[], entriesByPackage: Map<string, AppEntry[]>) {
+  const backupAppsByEntryId = new Map<string, BackupApp>();
+  for (const [key, packageApps] of groupBy(backupApps, getPortableKey)) {
+    const entries = entriesByPackage.get(key) ?? [];
+    for (const entry of entries) {
+      const exactMatch = packageApps.find(
+        ({ activityName }) => activityName === entry.activityName,
+      );
+      if (exactMatch) backupAppsByEntryId.set(entry.id, exactMatch);
+    }
+    // A package's only activity has another name when the app uses another icon on this phone.
+    const isUnmatched = !entries.some(({ id }) => backupAppsByEntryId.has(id));
+    const [onlyEntry, secondEntry] = entries.filter(({ isAvailable }) => isAvailable);
+    if (isUnmatched && onlyEntry && !secondEntry) {
+      backupAppsByEntryId.set(onlyEntry.id, packageApps[0]);
+    }
+  }
+  return backupAppsByEntryId;
+}
+
 /** Computes the setup that `backup` gives on a phone with `entries`. It changes nothing. */
 export function planRestore(
   backup: Backup,
@@ -39,20 +62,7 @@ export function planRestore(
   const entriesByPackage = groupBy(entries, (entry) => getPortableKey(toBackupPackage(entry)));
   const isInstalled = (key: string) => entriesByPackage.has(key);
 
-  const backupAppsByEntryId = new Map<string, Backup['apps'][number]>();
-  for (const backupApp of backup.apps) {
-    const candidates = entriesByPackage.get(getPortableKey(backupApp)) ?? [];
-    const exactMatch = candidates.find(
-      ({ activityName }) => activityName === backupApp.activityName,
-    );
-    // The activity's name differs when the app uses another icon on this phone.
-    const fallback = candidates.find(
-      ({ id, isAvailable }) => isAvailable && !backupAppsByEntryId.has(id),
-    );
-    const entry = exactMatch ?? fallback;
-    if (entry) backupAppsByEntryId.set(entry.id, backupApp);
-  }
-
+  const backupAppsByEntryId = matchApps(backup.apps, entriesByPackage);
   const apps = entries.map((entry): AppEntry => {
     const { alias, folderId, launchDelaySec } =
       backupAppsByEntryId.get(entry.id) ?? DEFAULT_APP_PREFERENCES;

@@ -1,24 +1,15 @@
 import { z } from 'zod';
 
 import { deleteRecord, readRecord, upsertRecord } from '../../database/records';
-import type { SqlStatement } from '../../services/Database';
-import {
-  libraryRestored,
-  settingsRestored,
-  type LibraryData,
-  type RestoredSettings,
-} from '../../store/events';
+import { libraryRestored, settingsRestored, type RestoredSettings } from '../../store/events';
 import type { AsyncThunk, RootState } from '../../store/types';
 import { logError } from '../../utils/logError';
 import { selectAppEntries } from '../apps/appsSelectors';
-import { upsertApp } from '../apps/appsSql';
-import { upsertFolder } from '../folders/foldersSql';
-import { replacePins } from '../library/librarySql';
 import { routeOpened } from '../navigation/navigationSlice';
 import { pomodoroSettingsSchema } from '../pomodoro/pomodoroSchemas';
 import { selectStoredSettings } from '../settings/settingsSelectors';
-import { upsertShortcut } from '../shortcuts/shortcutsSql';
 import { commitChange, type Change } from '../storage/commitChange';
+import { replaceLibrary } from '../storage/replaceLibrary';
 import { storageIssueDetected } from '../storage/storageSlice';
 import { checkBiometry } from '../vault/biometricThunks';
 import { writeMirror } from '../vault/hiddenKeysThunks';
@@ -39,17 +30,6 @@ const pendingRestoreSchema = z.object({
   settings: portableSettingsSchema,
   pomodoroSettings: pomodoroSettingsSchema,
 });
-
-function replaceLibrary({ apps, shortcuts, folders, pins }: LibraryData): SqlStatement[] {
-  return [
-    { sql: 'DELETE FROM shortcuts' },
-    { sql: 'DELETE FROM folders' },
-    ...apps.map(upsertApp),
-    ...shortcuts.map(upsertShortcut),
-    ...folders.map(upsertFolder),
-    ...replacePins(pins),
-  ];
-}
 
 function createRestoreChange(state: RootState, backup: Backup, pending: RestoredSettings): Change {
   const { library, hiddenKeys } = planRestore(

@@ -6,6 +6,7 @@ import { getErrorCode } from '../../services/ServiceError';
 import type { AppThunk, AsyncThunk, RootState } from '../../store/types';
 import { logError } from '../../utils/logError';
 import { toastShown } from '../toast/toastSlice';
+import { rebuildCorruptDatabase } from './rebuildDatabase';
 import { storageIssueDetected } from './storageSlice';
 
 /** The same change, for the database and for the store. */
@@ -23,6 +24,7 @@ export const reportSaveFailure =
     logError('Saving', error);
     const isFull = getErrorCode(error) === 'STORAGE_FULL';
     dispatch(toastShown({ message: i18n.t(isFull ? 'storage.full' : 'storage.saveFailed') }));
+    dispatch(rebuildCorruptDatabase(error));
   };
 
 /** A user's edit: it shows only once it is stored. Resolves false, with a toast, if saving fails. */
@@ -55,5 +57,6 @@ export const recordChange =
       } catch (error) {
         logError('Recording a change', error);
         if (database.isOpen) dispatch(storageIssueDetected('writeFailed'));
+        dispatch(rebuildCorruptDatabase(error));
       }
     });

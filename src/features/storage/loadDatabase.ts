@@ -11,8 +11,7 @@ import { readTodos } from '../todos/todosSql';
 import { readWidgetStacks } from '../widgets/widgetsSql';
 import { storageIssueDetected } from './storageSlice';
 
-async function openAndRead(database: AppDatabase): Promise<DatabaseContent> {
-  await database.open();
+async function readContent(database: AppDatabase): Promise<DatabaseContent> {
   const [apps, shortcuts, folders, pins, usageById, todos, widgetStacks] = await Promise.all([
     readApps(database),
     readShortcuts(database),
@@ -28,16 +27,17 @@ async function openAndRead(database: AppDatabase): Promise<DatabaseContent> {
 /** Never rejects: without a database the launcher still lists and opens apps. */
 export const loadDatabase =
   (): AsyncThunk =>
-  async (dispatch, _getState, { database, databaseFile }) => {
+  async (dispatch, _getState, { database }) => {
     const replaceCorruptFile = async (error: unknown) => {
       if (getErrorCode(error) !== 'DATA_CORRUPT') throw error;
-      await databaseFile.quarantine();
       dispatch(storageIssueDetected('databaseDamaged'));
-      return openAndRead(database);
+      await database.replaceFile();
+      return readContent(database);
     };
 
     try {
-      dispatch(databaseLoaded(await openAndRead(database).catch(replaceCorruptFile)));
+      const reading = database.open().then(() => readContent(database));
+      dispatch(databaseLoaded(await reading.catch(replaceCorruptFile)));
     } catch (error) {
       logError('Loading the database', error);
       database.disconnect();

@@ -51,6 +51,35 @@ export const settings = {
     home: 'On Home',
     permissions: 'Permissions',
   },
+  storageIssues: {
+    seeDetails: 'See what happened',
+    databaseDamaged: {
+      title: 'Your saved setup was damaged',
+      detail:
+        'Pins, folders, shortcuts, to-dos and widgets start afresh. Hidden apps stay hidden, and the damaged file was kept.',
+    },
+    databaseUnavailable: {
+      title: "Your saved setup can't be opened",
+      detail:
+        "You can open apps, but changes can't be saved. Free up some space, then restart your phone.",
+    },
+    settingsDamaged: {
+      title: 'Some settings were damaged',
+      detail: 'Those are back at their defaults. The damaged copy was kept.',
+    },
+    settingsLost: {
+      title: 'Your settings were lost',
+      detail: 'They are back at their defaults. If you bought Premium, restore it from Settings.',
+    },
+    settingsUnreadable: {
+      title: "Your settings can't be read",
+      detail: 'Defaults are in use, and changes last only until you restart your phone.',
+    },
+    writeFailed: {
+      title: 'Recent changes were not saved',
+      detail: "Your phone's storage may be full. Free up some space, and Ninekey will try again.",
+    },
+  },
   about: {
     title: 'About',
     version: 'A T9 launcher for Android · Version {{version}}',

@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -35,21 +35,21 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
   const options = useMemo(() => ({ ...settings, ...draft }), [draft, settings]);
   const previewTheme = useMemo(() => createTheme(options, appearance), [appearance, options]);
 
-  const handleChange = (change: Partial<ThemeOptions>) => {
-    setDraft(change);
-    if (isPremium) dispatch(settingsChanged(change));
-  };
-
-  // Stored now, and in effect as soon as the purchase completes.
-  const handleUpgrade = () => {
-    dispatch(settingsChanged(draft));
-    openRoute({ name: 'paywall' });
-  };
+  // Storing a draft before the purchase would replace the free theme even if the user cancels.
+  useEffect(() => {
+    if (isPremium) dispatch(settingsChanged(draft));
+  }, [dispatch, draft, isPremium]);
 
   return (
     <Screen
       footer={
-        !isPremium && <Button icon={Sparkles} label={t('premium.unlock')} onPress={handleUpgrade} />
+        !isPremium && (
+          <Button
+            icon={Sparkles}
+            label={t('premium.unlock')}
+            onPress={() => openRoute({ name: 'paywall' })}
+          />
+        )
       }
     >
       <ScreenScrollView
@@ -64,12 +64,12 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
             />
           </ThemeContext>
           {option === 'font' && (
-            <FontPicker font={options.font} onChange={(font) => handleChange({ font })} />
+            <FontPicker font={options.font} onChange={(font) => setDraft({ font })} />
           )}
           {option === 'keypadColor' && (
             <KeypadColorPicker
               color={options.keypadColor}
-              onChange={(keypadColor) => handleChange({ keypadColor })}
+              onChange={(keypadColor) => setDraft({ keypadColor })}
             />
           )}
           {option === 'labelSize' && (
@@ -77,7 +77,7 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
               label={t('settings.options.labelSize')}
               segments={LABEL_SIZES.map((value) => ({ value, label: t(`common.sizes.${value}`) }))}
               value={options.labelSize}
-              onChange={(labelSize) => handleChange({ labelSize })}
+              onChange={(labelSize) => setDraft({ labelSize })}
             />
           )}
         </Stack>

@@ -1,7 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -10,10 +8,8 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { PERMISSION_ICONS } from '../../features/permissions/permissionIcons';
 import { selectIsGranted } from '../../features/permissions/permissionsSlice';
-import { requestPermission } from '../../features/permissions/permissionsThunks';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { PERMISSION_NAMES, type PermissionName } from '../../services/Permissions';
-import { SPACING } from '../../theme/scales';
 
 function PermissionRow({ permission }: { permission: PermissionName }) {
   const { t } = useTranslation();
@@ -48,29 +44,3 @@ export function PermissionsSection() {
     </>
   );
 }
-
-export function DefaultHomeWarning() {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const isDefaultHome = useAppSelector((state) => selectIsGranted(state, 'defaultHome'));
-  if (isDefaultHome) return null;
-
-  return (
-    <View style={styles.warning}>
-      <Card>
-        <ListRow
-          icon={House}
-          color="warning"
-          title={t('settings.notDefaultHome')}
-          subtitle={t('permissions.defaultHome.action')}
-          hasChevron
-          onPress={() => void dispatch(requestPermission('defaultHome'))}
-        />
-      </Card>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  warning: { marginBottom: SPACING.md },
-});

@@ -17,8 +17,9 @@ import { selectSettings } from '../../features/settings/settingsSelectors';
 import { settingsChanged } from '../../features/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { AppearanceSection } from './AppearanceSection';
-import { DefaultHomeWarning, PermissionsSection } from './PermissionsSection';
+import { PermissionsSection } from './PermissionsSection';
 import { PremiumBanner } from './PremiumBanner';
+import { SettingsWarnings } from './SettingsWarnings';
 
 function SearchSection() {
   const { t } = useTranslation();
@@ -58,7 +59,7 @@ export function SettingsScreen() {
   return (
     <Screen>
       <ScreenScrollView title={t('menu.settings')}>
-        <DefaultHomeWarning />
+        <SettingsWarnings />
         <PremiumBanner />
         <AppearanceSection />
         <SearchSection />

@@ -9,16 +9,19 @@ import { routeReplaced } from '../../features/navigation/navigationSlice';
 import {
   selectStorageIssues,
   storageIssuesAcknowledged,
+  type StorageIssue,
 } from '../../features/storage/storageSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLayer } from '../../hooks/useLayer';
+
+const DATA_LOSS_ISSUES: StorageIssue[] = ['databaseDamaged', 'settingsDamaged', 'settingsLost'];
 
 export function StorageIssuesSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { close } = useLayer();
   const issues = useAppSelector(selectStorageIssues);
-  const canRestore = issues.includes('databaseDamaged') || issues.includes('settingsDamaged');
+  const canRestore = issues.some((issue) => DATA_LOSS_ISSUES.includes(issue));
 
   const handleAcknowledge = () => {
     close();
@@ -36,8 +39,8 @@ export function StorageIssuesSheet() {
         <ListRow
           key={issue}
           isFlush
-          title={t(`storage.issues.${issue}.title`)}
-          subtitle={t(`storage.issues.${issue}.detail`)}
+          title={t(`storageIssues.${issue}.title`)}
+          subtitle={t(`storageIssues.${issue}.detail`)}
         />
       ))}
       <Stack top="lg">
