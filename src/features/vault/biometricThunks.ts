@@ -5,8 +5,8 @@ import { logError } from '../../utils/logError';
 import { toastShown } from '../toast/toastSlice';
 import { showToastOnFailure } from '../toast/toastThunks';
 import { getLockoutRemainingMs, NO_FAILURES } from './lockout';
-import { loadPasskeyState, updateVaultConfig } from './vaultConfigThunks';
-import { biometryChecked } from './vaultSlice';
+import { updateVaultConfig } from './vaultConfigThunks';
+import { biometryChecked, selectPasskeyState } from './vaultSlice';
 
 function createPrompt(title: string): BiometricPrompt {
   return { title, cancelLabel: i18n.t('common.cancel') };
@@ -22,11 +22,11 @@ export const checkBiometry =
     }
   };
 
-/** Resolves true only if the user passed a biometric prompt. */
+/** Resolves true only if the user passed a biometric prompt. The passkey state must be loaded. */
 export const unlockWithBiometrics =
   (): AsyncThunk<boolean> =>
-  async (dispatch, _getState, { clock, secureStorage }) => {
-    const passkey = await dispatch(loadPasskeyState());
+  async (dispatch, getState, { clock, secureStorage }) => {
+    const passkey = selectPasskeyState(getState());
     if (passkey.status !== 'set' || !passkey.biometricsAllowed) return false;
     if (getLockoutRemainingMs(passkey, clock.getMonotonicTime()) > 0) return false;
 

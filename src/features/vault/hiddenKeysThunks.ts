@@ -18,15 +18,16 @@ import { hiddenKeysChanged, selectHiddenKeys } from './vaultSlice';
 
 export const HIDDEN_KEYS_MIRROR_KEY = 'hiddenPackages';
 
-type StoredCopy = string[] | 'missing' | 'unreadable';
+/** Null when the copy is missing or unreadable. */
+type StoredCopy = string[] | null;
 
 async function parseCopy(reading: Promise<string | null>): Promise<StoredCopy> {
   try {
     const text = await reading;
-    return text === null ? 'missing' : z.array(z.string()).parse(JSON.parse(text));
+    return text === null ? null : z.array(z.string()).parse(JSON.parse(text));
   } catch (error) {
     logError('Reading the hidden set', error);
-    return 'unreadable';
+    return null;
   }
 }
 
@@ -37,13 +38,13 @@ export function writeMirror(
   return storage.setItem(HIDDEN_KEYS_MIRROR_KEY, JSON.stringify(hiddenKeys));
 }
 
-/** An app can be hidden only while a passkey is set. */
-async function mayHaveHiddenApps(secureStorage: KeyValueStorage, copies: StoredCopy[]) {
+/** An app can be hidden only while a passkey is set. A read rejects while the phone is locked. */
+async function mayHaveHiddenApps(secureStorage: KeyValueStorage): Promise<boolean> {
   try {
     return (await readVaultConfig(secureStorage)) !== null;
   } catch (error) {
     logError('Reading the vault configuration', error);
-    return copies.includes('unreadable');
+    return true;
   }
 }
 
@@ -55,14 +56,14 @@ export const loadHiddenKeys =
       parseCopy(readRecord(database, 'hiddenPackages')),
       parseCopy(keyValueStorage.getItem(HIDDEN_KEYS_MIRROR_KEY)),
     ]);
-    const readableCopies = copies.filter((copy) => Array.isArray(copy));
-    if (readableCopies.length === 0 && (await mayHaveHiddenApps(secureStorage, copies))) return;
+    const readableCopies = copies.filter((copy) => copy !== null);
+    if (readableCopies.length === 0 && (await mayHaveHiddenApps(secureStorage))) return;
 
     const hiddenKeys = removeDuplicates(readableCopies.flat());
     dispatch(hiddenKeysChanged(hiddenKeys));
 
     const [databaseCopy, mirrorCopy] = copies;
-    const isStale = (copy: StoredCopy) => !Array.isArray(copy) || copy.length < hiddenKeys.length;
+    const isStale = (copy: StoredCopy) => copy === null || copy.length < hiddenKeys.length;
     try {
       if (isStale(mirrorCopy)) await writeMirror(keyValueStorage, hiddenKeys);
       if (isStale(databaseCopy) && database.isOpen) {

@@ -22,7 +22,10 @@ export function getLockoutDurationMs(failedAttempts: number): number {
 export function getLockoutRemainingMs(record: FailureRecord, now: MonotonicTime): number {
   const { failedAttempts, lastFailureAt } = record;
   if (!lastFailureAt) return 0;
+  // A clock that went backwards reveals a reboot on a phone that does not count boots.
+  const isSameBoot =
+    lastFailureAt.bootCount === now.bootCount && lastFailureAt.elapsedMs <= now.elapsedMs;
   // After a reboot, only the time since boot is known to have passed.
-  const startMs = lastFailureAt.bootCount === now.bootCount ? lastFailureAt.elapsedMs : 0;
+  const startMs = isSameBoot ? lastFailureAt.elapsedMs : 0;
   return Math.max(0, getLockoutDurationMs(failedAttempts) - (now.elapsedMs - startMs));
 }

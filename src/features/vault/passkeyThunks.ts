@@ -1,13 +1,9 @@
-import { i18n } from '../../i18n/i18n';
 import type { AsyncThunk } from '../../store/types';
 import { logError } from '../../utils/logError';
-import { routeClosed } from '../navigation/navigationSlice';
-import { toastShown } from '../toast/toastSlice';
-import { unhideAllPackages } from './hiddenKeysThunks';
 import { getLockoutRemainingMs, NO_FAILURES } from './lockout';
-import { HASH_ITERATION_COUNT, readVaultConfig, VAULT_CONFIG_KEY } from './vaultConfig';
+import { HASH_ITERATION_COUNT, readVaultConfig } from './vaultConfig';
 import { saveVaultConfig } from './vaultConfigThunks';
-import { passkeyStateChanged, selectBiometricsAllowed } from './vaultSlice';
+import { selectBiometricsAllowed } from './vaultSlice';
 
 /** Sets the first passkey, or replaces it from inside the vault. Resolves false if saving fails. */
 export const setPasskey =
@@ -60,25 +56,4 @@ export const checkPasskey =
       logError('Checking the passkey', error);
       return 'failed';
     }
-  };
-
-/** Unhides every app and clears the passkey, after the phone's own screen lock if it has one. */
-export const resetVault =
-  (): AsyncThunk =>
-  async (dispatch, _getState, { secureStorage, security }) => {
-    try {
-      const confirmation = await security.confirmScreenLock(i18n.t('vault.reset.promptTitle'));
-      if (confirmation === 'cancelled') return;
-      // In this order, so that an interruption never leaves hidden apps with no passkey.
-      if (!(await dispatch(unhideAllPackages()))) return;
-      await secureStorage.removeBiometricSentinel();
-      await secureStorage.removeItem(VAULT_CONFIG_KEY);
-    } catch (error) {
-      logError('Resetting the vault', error);
-      dispatch(toastShown({ message: i18n.t('vault.reset.failed') }));
-      return;
-    }
-    dispatch(routeClosed('passkey'));
-    dispatch(passkeyStateChanged({ status: 'unset' }));
-    dispatch(toastShown({ message: i18n.t('vault.reset.done') }));
   };

@@ -4,7 +4,7 @@ import { selectAppEntry } from '../apps/appsSelectors';
 import { routeOpened } from '../navigation/navigationSlice';
 import { inputCleared } from '../search/searchSlice';
 import { toastShown } from '../toast/toastSlice';
-import { hidePackage, unhideAllPackages } from './hiddenKeysThunks';
+import { hidePackage, loadHiddenKeys, unhideAllPackages } from './hiddenKeysThunks';
 import { loadPasskeyState } from './vaultConfigThunks';
 import { selectIsHiddenSetLost } from './vaultSlice';
 
@@ -29,6 +29,8 @@ export const requestHideApp =
 
 /** After an unlock, lists apps again if the hidden set could not be read. */
 export const recoverLostHiddenSet = (): AsyncThunk => async (dispatch, getState) => {
+  // The read at start may have failed only temporarily.
+  if (selectIsHiddenSetLost(getState())) await dispatch(loadHiddenKeys());
   if (!selectIsHiddenSetLost(getState())) return;
   await dispatch(unhideAllPackages());
   dispatch(toastShown({ message: i18n.t('vault.lostSet.recovered') }));

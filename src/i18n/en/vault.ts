@@ -6,6 +6,7 @@ export const vault = {
     empty: 'Apps that you hide appear only here.',
     notice: "Hidden apps still show in Android's own Settings and Recents.",
     hideApps: 'Hide apps',
+    launchFailed: "Couldn't open this app",
     hidden: 'Hidden. Type 0-0-0-0 and OK to open the vault',
     unhide: 'Unhide {{name}}',
     security: 'Security',
@@ -16,7 +17,7 @@ export const vault = {
     setup: {
       title: 'Choose a passkey',
       changeTitle: 'Choose a new passkey',
-      hint: 'Use 4 to 8 digits, then press OK.',
+      hint: 'It opens your hidden apps. Use 4 to 8 digits, then press OK.',
       restoreHint: 'This backup hides apps. Use 4 to 8 digits, then press OK.',
       repeatTitle: 'Enter it again',
       repeatHint: 'So that we know it was typed right.',
@@ -28,9 +29,9 @@ export const vault = {
       hint: 'Then press OK.',
       incorrect_one: 'Wrong passkey. {{count}} try left.',
       incorrect_other: 'Wrong passkey. {{count}} tries left.',
-      failed: "Couldn't check it. Free up some space and try again.",
+      failed: "Couldn't check it. Try again, or free up some space.",
       lockedOutTitle: 'Too many attempts',
-      retryIn: 'Try again in {{time}}',
+      retryIn: 'Try again in <time>{{time}}</time>',
     },
     unreadable: {
       title: "The vault can't be opened",
@@ -55,6 +56,7 @@ export const vault = {
       promptTitle: 'Reset the vault',
       done: 'Vault reset. All apps are visible',
       failed: "Couldn't reset the vault. Please try again",
+      passkeyKept: "All apps are visible, but the passkey couldn't be cleared",
     },
     lostSet: {
       chip: 'Unlock the vault to see apps',

@@ -15,7 +15,7 @@ import { usePasskeyInput } from './usePasskeyInput';
 
 interface PasskeyEntryProps {
   title: string;
-  message: string;
+  message: ReactNode;
   isError: boolean;
   isLockedOut?: boolean;
   /** Links above the keypad. */
@@ -45,17 +45,18 @@ export function PasskeyEntry({
               <IconCircle icon={Lock} tone={isLockedOut ? 'danger' : 'accent'} />
             </View>
           )}
-          <AppText role="heading" variant="heading" size={26} maxScale={1.1} align="center">
-            {title}
-          </AppText>
-          <AppText
-            aria-live={isLockedOut ? 'off' : 'polite'}
-            color={isError ? 'danger' : 'secondaryText'}
-            maxScale={1.3}
-            align="center"
-          >
-            {message}
-          </AppText>
+          {/* Android has a live region only on a view that is not flattened. */}
+          <View aria-live="polite" collapsable={false}>
+            <AppText role="heading" variant="heading" size={26} maxScale={1.1} align="center">
+              {title}
+            </AppText>
+          </View>
+          {/* The countdown would be announced every second. */}
+          <View aria-live={isLockedOut ? undefined : 'polite'} collapsable={false}>
+            <AppText color={isError ? 'danger' : 'secondaryText'} maxScale={1.3} align="center">
+              {message}
+            </AppText>
+          </View>
           <PasskeyDots digitCount={digitCount} />
         </View>
         <View style={styles.actions}>{actions}</View>

@@ -8,6 +8,8 @@ import type { PasskeyIntent } from '../../features/navigation/routes';
 import { loadPasskeyState } from '../../features/vault/vaultConfigThunks';
 import type { PasskeyState } from '../../features/vault/vaultSlice';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useLayer } from '../../hooks/useLayer';
+import { useServices } from '../../hooks/useServices';
 import { completeIntent } from './completeIntent';
 import { PasskeySetup } from './PasskeySetup';
 import { PasskeyUnlock } from './PasskeyUnlock';
@@ -17,14 +19,29 @@ import { UnreadableVault } from './UnreadableVault';
 export function PasskeyScreen({ intent }: { intent: PasskeyIntent }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { launcherWindow } = useServices();
+  const { isVisible } = useLayer();
   // Read afresh and then held, so that saving a new passkey does not turn this into the unlock screen.
   const [status, setStatus] = useState<PasskeyState['status']>('loading');
   const handleAuthorized = () => void dispatch(completeIntent(intent));
 
+  const handleSaved = () => {
+    // Hiding needs no user present. Any other intent waits for the new passkey to be entered.
+    if (intent.type === 'hideApp' || launcherWindow.isForeground()) handleAuthorized();
+    else setStatus('loading');
+  };
+
+  // Secure storage is unreadable while the phone is locked, so only a read in the foreground counts.
   useEffect(() => {
-    if (status === 'loading')
-      void dispatch(loadPasskeyState()).then((state) => setStatus(state.status));
-  }, [dispatch, status]);
+    if (status !== 'loading' || !isVisible) return undefined;
+    let isCurrent = true;
+    void dispatch(loadPasskeyState()).then((state) => {
+      if (isCurrent) setStatus(state.status);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, isVisible, status]);
 
   const isChanging = intent.type === 'changePasskey';
   return (
@@ -33,7 +50,7 @@ export function PasskeyScreen({ intent }: { intent: PasskeyIntent }) {
       {status === 'unreadable' && <UnreadableVault onRetry={() => setStatus('loading')} />}
       {status === 'set' && !isChanging && <PasskeyUnlock onUnlocked={handleAuthorized} />}
       {(status === 'unset' || (status === 'set' && isChanging)) && (
-        <PasskeySetup intentType={intent.type} onSaved={handleAuthorized} />
+        <PasskeySetup intentType={intent.type} onSaved={handleSaved} />
       )}
     </Screen>
   );

@@ -7,6 +7,8 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { PasskeyEntry } from './PasskeyEntry';
 
+type SetupError = 'mismatch' | 'saveFailed';
+
 interface PasskeySetupProps {
   intentType: PasskeyIntent['type'];
   onSaved: () => void;
@@ -16,12 +18,12 @@ interface PasskeySetupProps {
 export function PasskeySetup({ intentType, onSaved }: PasskeySetupProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { haptics, launcherWindow } = useServices();
+  const { haptics } = useServices();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
-  const [error, setError] = useState<'mismatch' | 'saveFailed' | null>(null);
+  const [error, setError] = useState<SetupError | null>(null);
 
-  const startAgain = (reason: typeof error) => {
-    if (reason) haptics.playEffect('error');
+  const restartSetup = (reason: SetupError) => {
+    haptics.playEffect('error');
     setError(reason);
     setFirstEntry(null);
   };
@@ -29,10 +31,9 @@ export function PasskeySetup({ intentType, onSaved }: PasskeySetupProps) {
   const handleSubmit = async (passkey: string) => {
     setError(null);
     if (firstEntry === null) setFirstEntry(passkey);
-    else if (passkey !== firstEntry) startAgain('mismatch');
-    else if (!(await dispatch(setPasskey(passkey)))) startAgain('saveFailed');
-    else if (launcherWindow.isForeground()) onSaved();
-    else startAgain(null);
+    else if (passkey !== firstEntry) restartSetup('mismatch');
+    else if (await dispatch(setPasskey(passkey))) onSaved();
+    else restartSetup('saveFailed');
   };
 
   const hint = t(intentType === 'applyBackup' ? 'vault.setup.restoreHint' : 'vault.setup.hint');

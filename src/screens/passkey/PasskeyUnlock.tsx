@@ -1,7 +1,8 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { unlockWithBiometrics } from '../../features/vault/biometricThunks';
@@ -13,6 +14,16 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { useServices } from '../../hooks/useServices';
 import { formatCountdown } from '../../utils/dateTime';
 import { PasskeyEntry } from './PasskeyEntry';
+
+function LockoutMessage({ remainingSec }: { remainingSec: number }) {
+  return (
+    <Trans
+      i18nKey="vault.unlock.retryIn"
+      values={{ time: formatCountdown(remainingSec) }}
+      components={{ time: <AppText weight="Medium" maxScale={1.3} /> }}
+    />
+  );
+}
 
 export function PasskeyUnlock({ onUnlocked }: { onUnlocked: () => void }) {
   const { t } = useTranslation();
@@ -57,9 +68,11 @@ export function PasskeyUnlock({ onUnlocked }: { onUnlocked: () => void }) {
     <PasskeyEntry
       title={isLockedOut ? t('vault.unlock.lockedOutTitle') : t('vault.unlock.title')}
       message={
-        isLockedOut
-          ? t('vault.unlock.retryIn', { time: formatCountdown(lockoutSec) })
-          : (errorMessage ?? t('vault.unlock.hint'))
+        isLockedOut ? (
+          <LockoutMessage remainingSec={lockoutSec} />
+        ) : (
+          (errorMessage ?? t('vault.unlock.hint'))
+        )
       }
       isError={!isLockedOut && errorMessage !== null}
       isLockedOut={isLockedOut}

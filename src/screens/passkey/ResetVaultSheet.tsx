@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { resetVault } from '../../features/vault/passkeyThunks';
+import { resetVault } from '../../features/vault/resetVault';
 import { useAppDispatch } from '../../hooks/useAppStore';
 
 export function ResetVaultSheet() {

@@ -16,8 +16,9 @@ export const completeIntent =
   (intent: PasskeyIntent): AsyncThunk =>
   async (dispatch, getState) => {
     await dispatch(recoverLostHiddenSet());
-    // The user may have pressed Back or Home while the hash was being computed.
-    if (!selectIsRouteOpen(getState(), 'passkey')) return;
+    // The user may have pressed Back or Home while the hash was being computed. The app to hide is
+    // hidden even then, since the user has no reason to look for it again.
+    if (intent.type !== 'hideApp' && !selectIsRouteOpen(getState(), 'passkey')) return;
     dispatch(routeClosed('passkey'));
 
     switch (intent.type) {
