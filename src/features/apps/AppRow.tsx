@@ -1,5 +1,5 @@
 import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { getItemDetail, getItemSpokenLabel } from '../library/getItemDetail';
+import { getItemDetail } from '../library/getItemDetail';
 import { ItemIcon } from '../library/ItemIcon';
 import { createAppLibraryItem } from '../library/libraryItem';
 import type { AppEntry } from './appEntry';
@@ -10,11 +10,12 @@ interface AppRowProps extends Omit<ListRowProps, 'title'> {
 
 export function AppRow({ app, subtitle, ...rowProps }: AppRowProps) {
   const item = createAppLibraryItem(app);
+  const details = [getItemDetail(item), subtitle].filter(Boolean);
   return (
     <ListRow
-      aria-label={getItemSpokenLabel(item)}
+      aria-label={[item.label, ...details].join(', ')}
       title={item.label}
-      subtitle={subtitle ?? getItemDetail(item)}
+      subtitle={details.join(' · ')}
       maxLines={1}
       leading={<ItemIcon item={item} />}
       {...rowProps}

@@ -3,23 +3,22 @@ import { getErrorCode, ServiceError } from '../../services/ServiceError';
 import type { AsyncThunk } from '../../store/types';
 import { showToastOnFailure } from '../toast/toastThunks';
 import { selectIsPackageHidden } from '../vault/vaultSlice';
-import { partitionChatHandlers } from './chatHandlers';
+import { getLinkRouting, type LinkRouting, type LinkType } from './linkHandlers';
 import type { Shortcut } from './shortcut';
 
-export const findChatHandlers =
-  (link: string): AsyncThunk<ReturnType<typeof partitionChatHandlers>> =>
+export const findLinkRouting =
+  (type: LinkType, link: string): AsyncThunk<LinkRouting> =>
   async (_dispatch, getState, { links }) =>
-    partitionChatHandlers(await links.findHandlers(link), selectIsPackageHidden(getState()));
+    getLinkRouting(type, await links.findHandlers(link), selectIsPackageHidden(getState()));
 
-const openChat =
-  (link: string): AsyncThunk =>
+const openLink =
+  (type: LinkType, link: string): AsyncThunk =>
   async (dispatch, _getState, { links }) => {
-    const { visiblePackages, hiddenPackages } = await dispatch(findChatHandlers(link));
-    if (visiblePackages.length === 0)
-      throw new ServiceError('NOT_FOUND', 'The link has no handler');
-    // Android chooses among several handlers, unless its chooser would list a hidden app.
-    const canSystemChoose = visiblePackages.length > 1 && hiddenPackages.length === 0;
-    await links.openLink(link, canSystemChoose ? undefined : visiblePackages[0]);
+    const { candidatePackages, canSystemResolve } = await dispatch(findLinkRouting(type, link));
+    if (canSystemResolve) return links.openLink(link);
+    const [packageName] = candidatePackages;
+    if (!packageName) throw new ServiceError('NOT_FOUND', `The ${type} link has no handler`);
+    return links.openLink(link, packageName);
   };
 
 const callOrOpenDialer =
@@ -36,11 +35,11 @@ const callOrOpenDialer =
 /** Resolves false, with a toast, if nothing opened. */
 export const openShortcut =
   ({ type, target }: Shortcut): AsyncThunk<boolean> =>
-  (dispatch, _getState, { links }) => {
+  (dispatch) => {
     if (type === 'call') {
       const call = dispatch(callOrOpenDialer(target));
       return dispatch(showToastOnFailure(call, i18n.t('shortcuts.callFailed')));
     }
-    const opening = type === 'chat' ? dispatch(openChat(target)) : links.openLink(target);
+    const opening = dispatch(openLink(type, target));
     return dispatch(showToastOnFailure(opening, i18n.t('shortcuts.errors.noHandler')));
   };

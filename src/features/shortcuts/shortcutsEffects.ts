@@ -1,40 +1,58 @@
 import { createAppSelector } from '../../store/createAppSelector';
 import type { EffectScope } from '../../store/createEffectScope';
 import type { Unsubscribe } from '../../services/Unsubscribe';
+import { removeDuplicates } from '../../utils/collections';
 import { logError } from '../../utils/logError';
 import { selectAppEntries } from '../apps/appsSelectors';
 import { selectIsGranted } from '../permissions/permissionsSlice';
+import { selectHasHiddenPackages } from '../vault/vaultSlice';
 import type { Shortcut, ShortcutType } from './shortcut';
 import { selectShortcuts } from './shortcutsSelectors';
 import { linksResolved, photosResolved } from './shortcutsSlice';
 
+const NO_TARGETS: string[] = [];
+
 function getTargets(shortcuts: readonly Shortcut[], type: ShortcutType): string[] {
-  return shortcuts.filter((shortcut) => shortcut.type === type).map(({ target }) => target);
+  const shortcutsOfType = shortcuts.filter((shortcut) => shortcut.type === type);
+  return removeDuplicates(shortcutsOfType.map(({ target }) => target));
 }
 
-// The app entries are an input because an install or an update can change a link's handlers.
-const selectChatLinks = createAppSelector([selectShortcuts, selectAppEntries], (shortcuts) =>
-  getTargets(shortcuts, 'chat'),
+// Handlers decide only whether a shortcut is hidden. The app entries are an input because an
+// install or an update can change them.
+const selectChatLinks = createAppSelector(
+  [selectShortcuts, selectHasHiddenPackages, selectAppEntries],
+  (shortcuts, hasHiddenPackages) =>
+    hasHiddenPackages ? getTargets(shortcuts, 'chat') : NO_TARGETS,
 );
 
 const selectPhoneNumbers = createAppSelector(
   [selectShortcuts, (state) => selectIsGranted(state, 'contacts')],
-  (shortcuts, canReadContacts) => (canReadContacts ? getTargets(shortcuts, 'call') : []),
+  (shortcuts, canReadContacts) => (canReadContacts ? getTargets(shortcuts, 'call') : NO_TARGETS),
 );
 
-/** Looks up every target. The returned function drops the result if it has not arrived yet. */
+/**
+ * Looks up every target, and omits those whose look-up resolves null or rejects. The returned
+ * function drops the result if it has not arrived yet.
+ */
 function resolveTargets<Value>(
   targets: readonly string[],
-  lookUp: (target: string) => Promise<Value>,
+  findValue: (target: string) => Promise<Value | null>,
   onResolved: (valuesByTarget: Record<string, Value>) => void,
 ): Unsubscribe {
+  const valuesByTarget: Record<string, Value> = {};
+  const resolveTarget = async (target: string) => {
+    try {
+      const value = await findValue(target);
+      if (value !== null) valuesByTarget[target] = value;
+    } catch (error) {
+      logError('Resolving a shortcut target', error);
+    }
+  };
+
   let isCancelled = false;
-  Promise.all(targets.map(async (target) => [target, await lookUp(target)] as const)).then(
-    (entries) => {
-      if (!isCancelled) onResolved(Object.fromEntries(entries));
-    },
-    (error: unknown) => logError('Resolving shortcut targets', error),
-  );
+  void Promise.all(targets.map(resolveTarget)).then(() => {
+    if (!isCancelled) onResolved(valuesByTarget);
+  });
   return () => {
     isCancelled = true;
   };

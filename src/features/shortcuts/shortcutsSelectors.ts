@@ -1,9 +1,11 @@
+import { shallowEqual } from 'react-redux';
+
 import { createAppSelector } from '../../store/createAppSelector';
 import type { RootState } from '../../store/types';
 import type { LibraryItem } from '../library/libraryItem';
 import { sortByLabel } from '../library/sortByLabel';
 import { selectHasHiddenPackages, selectIsPackageHidden } from '../vault/vaultSlice';
-import { partitionChatHandlers } from './chatHandlers';
+import { getLinkRouting } from './linkHandlers';
 
 /** Every shortcut, including those that open a hidden app. */
 export const selectShortcuts = (state: RootState) => state.shortcuts.shortcuts;
@@ -24,9 +26,11 @@ const selectVisibleShortcuts = createAppSelector(
       const handlers = handlersByLink[target];
       // An unresolved link might open a hidden app.
       if (!handlers) return false;
-      const { visiblePackages, hiddenPackages } = partitionChatHandlers(handlers, isPackageHidden);
-      return visiblePackages.length > 0 || hiddenPackages.length === 0;
+      const routing = getLinkRouting(type, handlers, isPackageHidden);
+      return routing.candidatePackages.length > 0 || !routing.hasHiddenCandidate;
     }),
+  // A new array would rebuild the search index after each look-up.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export const selectShortcutItems = createAppSelector(

@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { LinkHandler } from '../../services/Links';
 import { databaseLoaded, itemsDeleted, libraryRestored } from '../../store/events';
@@ -9,7 +10,7 @@ interface ShortcutsState {
   shortcuts: Shortcut[];
   /** The apps that open each chat link. A link is absent until it has been resolved. */
   handlersByLink: Record<string, LinkHandler[]>;
-  photoUrisByPhoneNumber: Record<string, string | null>;
+  photoUrisByPhoneNumber: Record<string, string>;
 }
 
 const initialState: ShortcutsState = {
@@ -29,6 +30,8 @@ export const shortcutsSlice = createSlice({
       state.handlersByLink = payload;
     },
     photosResolved(state, { payload }: PayloadAction<ShortcutsState['photoUrisByPhoneNumber']>) {
+      // A new object would rebuild the search index.
+      if (shallowEqual(state.photoUrisByPhoneNumber, payload)) return;
       state.photoUrisByPhoneNumber = payload;
     },
   },

@@ -4,7 +4,7 @@ import type { AsyncThunk } from '../../store/types';
 import { logError } from '../../utils/logError';
 import { commitChange } from '../storage/commitChange';
 import { toastShown } from '../toast/toastSlice';
-import { findChatHandlers } from './openShortcut';
+import { findLinkRouting } from './openShortcut';
 import type { ShortcutFields } from './shortcut';
 import { selectShortcut } from './shortcutsSelectors';
 import { shortcutSaved } from './shortcutsSlice';
@@ -14,7 +14,7 @@ const canOpenChatLink =
   (link: string): AsyncThunk<boolean> =>
   async (dispatch) => {
     try {
-      return (await dispatch(findChatHandlers(link))).visiblePackages.length > 0;
+      return (await dispatch(findLinkRouting('chat', link))).candidatePackages.length > 0;
     } catch (error) {
       logError('Resolving a chat link', error);
       return false;

@@ -44,13 +44,15 @@ export function ShortcutFormScreen({ shortcutId }: { shortcutId: string | null }
   const handleSave = form.handleSubmit(async (fields) => {
     const result = await dispatch(saveShortcut(shortcutId, fields));
     if (result === 'saved') close();
-    if (result === 'noHandler') form.setError('chat', { message: t('shortcuts.errors.noHandler') });
+    if (result === 'noHandler') {
+      form.setError('chat', { message: t('shortcuts.errors.noHandler') }, { shouldFocus: true });
+    }
   });
 
   return (
     <Screen
       headerAction={
-        shortcutId && (
+        shortcutId !== null && (
           <IconButton
             icon={Trash2}
             label={t('shortcuts.delete')}
@@ -84,6 +86,7 @@ export function ShortcutFormScreen({ shortcutId }: { shortcutId: string | null }
               label={t('shortcuts.fields.label')}
               trailing={<CodeBadge label={label} />}
               returnKeyType="next"
+              submitBehavior="submit"
               onSubmitEditing={() => form.setFocus(typeField.value)}
             />
             {typeField.value === 'call' && <CallFields />}
