@@ -3,7 +3,7 @@ import type { EffectScope } from '../../store/createEffectScope';
 import type { RootState } from '../../store/types';
 import { runDetached } from '../../utils/logError';
 import { selectTopScreenKey } from '../navigation/navigationSlice';
-import { selectShouldFollowListener } from '../notifications/notificationsEffects';
+import { selectShouldFollowListener } from '../notifications/notificationsSelectors';
 import { selectIsOnboarding } from '../onboarding/onboardingSlice';
 import { selectHasNotificationAccess } from '../permissions/permissionsSlice';
 import { mediaOfferEnded } from '../settings/settingsSlice';

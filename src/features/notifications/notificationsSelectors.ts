@@ -3,27 +3,27 @@ import { createAppSelector } from '../../store/createAppSelector';
 import type { RootState } from '../../store/types';
 import { groupBy } from '../../utils/collections';
 import { getPackageKey } from '../apps/appEntry';
+import { selectVisibleAppsByPackage } from '../apps/appsSelectors';
+import { selectHasNotificationAccess } from '../permissions/permissionsSlice';
 import { selectSettings } from '../settings/settingsSelectors';
+import { selectIsForeground } from '../system/systemSlice';
 import { selectIsPackageHidden } from '../vault/vaultSlice';
+import { filterListable } from './notificationRules';
 
 const GLANCE_LIMIT = 5;
 
 export const selectIsListenerConnected = (state: RootState) => state.notifications.isConnected;
 export const selectMutedPackages = (state: RootState) => selectSettings(state).mutedPackages;
 
-/** Newest first, without ongoing and media notifications, or summaries that have children. */
-function filterListable(notifications: readonly PostedNotification[]): PostedNotification[] {
-  const groupsWithChildren = new Set(
-    notifications.filter(({ isGroupSummary }) => !isGroupSummary).map(({ groupKey }) => groupKey),
-  );
-  return notifications
-    .filter(({ isOngoing, isMedia }) => !isOngoing && !isMedia)
-    .filter(({ isGroupSummary, groupKey }) => !isGroupSummary || !groupsWithChildren.has(groupKey))
-    .sort((first, second) => second.postedAt - first.postedAt);
-}
+/** In the background nothing is followed. A new snapshot catches up on resume. */
+export const selectShouldFollowListener = (state: RootState) =>
+  selectIsForeground(state) && selectHasNotificationAccess(state);
+
+/** Every notification, hidden or not. A screen uses `selectVisibleNotifications`. */
+export const selectActiveNotifications = (state: RootState) => state.notifications.notifications;
 
 export const selectVisibleNotifications = createAppSelector(
-  [(state) => state.notifications.notifications, selectIsPackageHidden],
+  [selectActiveNotifications, selectIsPackageHidden],
   (notifications, isPackageHidden) =>
     filterListable(notifications).filter((notification) => !isPackageHidden(notification)),
 );
@@ -50,3 +50,10 @@ export const selectGlanceNotifications = createAppSelector(
   [selectEssentialNotifications],
   (notifications) => notifications.slice(0, GLANCE_LIMIT),
 );
+
+/** Undefined for an app that has no launcher activity. */
+export const selectPostingApp = (state: RootState, notification: PostedNotification) =>
+  selectVisibleAppsByPackage(state).get(getPackageKey(notification));
+
+export const selectPostingAppName = (state: RootState, notification: PostedNotification) =>
+  selectPostingApp(state, notification)?.alias ?? notification.appLabel;

@@ -1,9 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { PostedNotification } from '../../services/NotificationListener';
-
-/** The latest state of each key. Null means that the notification was removed. */
-export type NotificationChanges = [key: string, notification: PostedNotification | null][];
+import type { NotificationEvent, PostedNotification } from '../../services/NotificationListener';
 
 interface NotificationsState {
   isConnected: boolean;
@@ -21,16 +18,19 @@ export const notificationsSlice = createSlice({
       isConnected: true,
       notifications: payload,
     }),
-    notificationsChanged(state, { payload }: PayloadAction<NotificationChanges>) {
-      const changes = new Map(payload);
-      state.notifications = [
-        ...state.notifications.filter(({ key }) => !changes.has(key)),
-        ...[...changes.values()].filter((notification) => notification !== null),
-      ];
+    listenerEventsReceived(state, { payload: events }: PayloadAction<NotificationEvent[]>) {
+      // Reading the draft would create a proxy for each notification.
+      const { notifications } = original(state)!;
+      const byKey = new Map(notifications.map((notification) => [notification.key, notification]));
+      for (const event of events) {
+        if (event.type === 'posted') byKey.set(event.notification.key, event.notification);
+        else if (event.type === 'removed') byKey.delete(event.key);
+      }
+      state.notifications = [...byKey.values()];
     },
     listenerDisconnected: () => initialState,
   },
 });
 
-export const { snapshotReceived, notificationsChanged, listenerDisconnected } =
+export const { snapshotReceived, listenerEventsReceived, listenerDisconnected } =
   notificationsSlice.actions;

@@ -1,34 +1,58 @@
 import { i18n } from '../../i18n/i18n';
 import type { PostedNotification } from '../../services/NotificationListener';
 import type { AsyncThunk } from '../../store/types';
+import { logError, runDetached } from '../../utils/logError';
 import { showToastOnFailure } from '../toast/toastThunks';
-import { selectVisibleNotifications } from './notificationsSelectors';
-import { notificationsChanged } from './notificationsSlice';
+import { getDismissalKeys } from './notificationRules';
+import {
+  selectActiveNotifications,
+  selectShouldFollowListener,
+  selectVisibleNotifications,
+} from './notificationsSelectors';
+import {
+  listenerDisconnected,
+  listenerEventsReceived,
+  snapshotReceived,
+} from './notificationsSlice';
 
-export const openNotification =
+/** Reads a snapshot. Without one, it asks the system to bind the listener. Never rejects. */
+export const refreshNotifications =
+  (): AsyncThunk =>
+  async (dispatch, getState, { notificationListener }) => {
+    const snapshot = await notificationListener.getSnapshot().catch((error: unknown) => {
+      logError('Reading notifications', error);
+      return null;
+    });
+    if (!selectShouldFollowListener(getState())) return;
+    if (snapshot) {
+      dispatch(snapshotReceived(snapshot));
+    } else {
+      dispatch(listenerDisconnected());
+      runDetached('Rebinding the notification listener', notificationListener.requestRebind());
+    }
+  };
+
+/** Opens the notification with no launch delay. */
+export const sendNotificationIntent =
   (key: string): AsyncThunk =>
   async (dispatch, _getState, { notificationListener }) => {
     const opening = notificationListener.openNotification(key);
     await dispatch(showToastOnFailure(opening, i18n.t('notifications.openFailed')));
   };
 
+export const openNotification = ({ key }: PostedNotification) => sendNotificationIntent(key);
+
 export const dismissNotifications =
   (notifications: readonly PostedNotification[]): AsyncThunk =>
-  async (dispatch, _getState, { notificationListener }) => {
-    const keys = notifications.filter(({ isClearable }) => isClearable).map(({ key }) => key);
+  async (dispatch, getState, { notificationListener }) => {
+    const keys = getDismissalKeys(selectActiveNotifications(getState()), notifications);
     const dismissal = notificationListener.dismissNotifications(keys);
     if (await dispatch(showToastOnFailure(dismissal, i18n.t('notifications.dismissFailed')))) {
-      dispatch(notificationsChanged(keys.map((key) => [key, null])));
+      // The system's own events follow, but only with the next batch.
+      dispatch(listenerEventsReceived(keys.map((key) => ({ type: 'removed', key }))));
     }
   };
 
 /** A hidden app's notifications stay. */
 export const dismissVisibleNotifications = (): AsyncThunk => (dispatch, getState) =>
   dispatch(dismissNotifications(selectVisibleNotifications(getState())));
-
-export const reconnectListener =
-  (): AsyncThunk =>
-  async (dispatch, _getState, { notificationListener }) => {
-    const request = notificationListener.requestRebind();
-    await dispatch(showToastOnFailure(request, i18n.t('notifications.reconnectFailed')));
-  };

@@ -10,6 +10,7 @@ export const glance = {
     recent: 'Recent',
     seeAll: 'See all',
     noNotifications: 'No new notifications',
+    connecting: 'Connecting to your notifications…',
   },
   todos: {
     today: 'Today',
@@ -17,7 +18,7 @@ export const glance = {
     tomorrow: 'Tomorrow',
     upcoming: 'Upcoming',
     progress: '{{doneCount}} of {{totalCount}} done',
-    empty: 'Add your first to-do for today below.',
+    empty: 'Nothing planned. Add a to-do below.',
     add: 'Add a to-do',
     submit: 'Add',
     field: 'To-do',
@@ -37,7 +38,6 @@ export const glance = {
     connecting: 'Connecting',
     connectingHint:
       'Android has not handed over your notifications yet. If this lasts, turn notification access off and on.',
-    reconnectFailed: "Couldn't reconnect",
     clearAll: 'Clear all',
     dismiss: 'Dismiss',
     dismissFailed: "Couldn't dismiss",

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import { PackageIcon } from '../../features/apps/PackageIcon';
-import { selectMutedPackages } from '../../features/notifications/notificationsSelectors';
+import {
+  selectMutedPackages,
+  selectPostingAppName,
+} from '../../features/notifications/notificationsSelectors';
 import { muteToggled } from '../../features/settings/settingsSlice';
 import { toastShown } from '../../features/toast/toastSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -20,7 +23,8 @@ interface GroupHeaderProps {
 export function GroupHeader({ notification, count }: GroupHeaderProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { packageName, appLabel: name } = notification;
+  const { packageName } = notification;
+  const name = useAppSelector((state) => selectPostingAppName(state, notification));
   const isMuted = useAppSelector((state) => selectMutedPackages(state).includes(packageName));
   const title = [name, count > 1 && count, isMuted && t('notifications.muted')]
     .filter(Boolean)

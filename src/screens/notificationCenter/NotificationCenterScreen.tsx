@@ -14,7 +14,7 @@ import {
 } from '../../features/notifications/notificationsSelectors';
 import {
   dismissVisibleNotifications,
-  reconnectListener,
+  refreshNotifications,
 } from '../../features/notifications/notificationsThunks';
 import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
 import { RequestPermissionButton } from '../../features/permissions/RequestPermissionButton';
@@ -48,7 +48,7 @@ function NoNotifications() {
         <Button
           variant="link"
           label={t('common.retry')}
-          onPress={() => void dispatch(reconnectListener())}
+          onPress={() => void dispatch(refreshNotifications())}
         />
       </EmptyState>
     );

@@ -27,22 +27,22 @@ export const NotificationRow = memo(function NotificationRow({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const age = useNotificationAge(notification.postedAt);
-  const { key, title, text, appLabel, isClearable } = notification;
+  const { title, text, appLabel, isClearable } = notification;
   const handleDismiss = () => void dispatch(dismissNotifications([notification]));
 
   return (
     <CardSegment index={index} count={count}>
       <SwipeToRemove icon={X} isEnabled={isClearable} onRemove={handleDismiss}>
         <ListRow
-          title={title || appLabel}
-          subtitle={text}
+          title={title || text || appLabel}
+          subtitle={title && text}
           value={age}
           maxLines={2}
           accessibilityActions={
             isClearable ? [{ name: 'dismiss', label: t('notifications.dismiss') }] : []
           }
           onAccessibilityAction={handleDismiss}
-          onPress={() => void dispatch(openNotification(key))}
+          onPress={() => void dispatch(openNotification(notification))}
         />
       </SwipeToRemove>
     </CardSegment>

@@ -8,7 +8,11 @@ import { PackageIcon } from '../../features/apps/PackageIcon';
 import { ROW_ICON_SIZE } from '../../features/library/ItemIcon';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { NotificationAccessCard } from '../../features/notifications/NotificationAccessCard';
-import { selectGlanceNotifications } from '../../features/notifications/notificationsSelectors';
+import {
+  selectGlanceNotifications,
+  selectIsListenerConnected,
+  selectPostingAppName,
+} from '../../features/notifications/notificationsSelectors';
 import { openNotification } from '../../features/notifications/notificationsThunks';
 import { useNotificationAge } from '../../features/notifications/useNotificationAge';
 import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
@@ -17,15 +21,16 @@ import type { PostedNotification } from '../../services/NotificationListener';
 
 function RecentRow({ notification }: { notification: PostedNotification }) {
   const dispatch = useAppDispatch();
-  const { key, title, text, appLabel, postedAt } = notification;
+  const appName = useAppSelector((state) => selectPostingAppName(state, notification));
+  const { title, text, postedAt } = notification;
   return (
     <ListRow
-      title={title || text || appLabel}
-      subtitle={appLabel}
+      title={title || text || appName}
+      subtitle={appName}
       value={useNotificationAge(postedAt)}
       maxLines={1}
       leading={<PackageIcon packageRef={notification} size={ROW_ICON_SIZE} />}
-      onPress={() => void dispatch(openNotification(key))}
+      onPress={() => void dispatch(openNotification(notification))}
     />
   );
 }
@@ -34,6 +39,7 @@ export function RecentNotifications() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const hasAccess = useAppSelector(selectHasNotificationAccess);
+  const isConnected = useAppSelector(selectIsListenerConnected);
   const notifications = useAppSelector(selectGlanceNotifications);
 
   return (
@@ -56,7 +62,10 @@ export function RecentNotifications() {
             <RecentRow key={notification.key} notification={notification} />
           ))}
           {notifications.length === 0 && (
-            <ListRow color="secondaryText" title={t('glance.noNotifications')} />
+            <ListRow
+              color="secondaryText"
+              title={t(isConnected ? 'glance.noNotifications' : 'glance.connecting')}
+            />
           )}
         </Card>
       ) : (
