@@ -1,7 +1,42 @@
+import { selectToday } from '../../src/features/system/systemSlice';
+import { MAX_TODO_LENGTH } from '../../src/features/todos/todo';
+import { selectTodoGroups } from '../../src/features/todos/todosSlice';
+import { addTodo, deleteTodo } from '../../src/features/todos/todosThunks';
 import { fromFreshInstall, fromLivedIn } from './defineScenario';
-import type { Scenarios } from './ScenarioContext';
+import {
+  disconnectListener,
+  postLongNotifications,
+  revokeNotificationAccess,
+} from './notifications';
+import type { ScenarioContext, Scenarios } from './ScenarioContext';
+
+const QUICK_GLANCE = { name: 'quickGlance' } as const;
+const LONG_TODO_TEXT =
+  'Ask the landlord about the boiler service, the spare key and the parking permit before the weekend';
+
+const getFirstTodo = ({ getState }: ScenarioContext) => selectTodoGroups(getState()).today[0]!;
 
 export const GLANCE_SCENARIOS: Scenarios = {
-  glance: fromLivedIn({ name: 'quickGlance' }),
-  'glance-empty': fromFreshInstall({ name: 'quickGlance' }),
+  glance: fromLivedIn(QUICK_GLANCE),
+  'glance-empty': fromFreshInstall(QUICK_GLANCE),
+  'glance-no-access': fromLivedIn(revokeNotificationAccess, QUICK_GLANCE),
+  'glance-connecting': fromFreshInstall(disconnectListener, QUICK_GLANCE),
+  'glance-long-text': fromFreshInstall(
+    postLongNotifications,
+    ({ dispatch, getState }) =>
+      dispatch(addTodo({ text: LONG_TODO_TEXT, dueDate: selectToday(getState()) })),
+    QUICK_GLANCE,
+  ),
+  'glance-composing': fromLivedIn(QUICK_GLANCE, ({ fillInput }) =>
+    fillInput('Add a to-do', 'Buy stamps'),
+  ),
+  'glance-too-long': fromLivedIn(QUICK_GLANCE, ({ fillInput }) =>
+    fillInput('Add a to-do', LONG_TODO_TEXT.padEnd(MAX_TODO_LENGTH + 1, '!')),
+  ),
+  'glance-edit': fromLivedIn(QUICK_GLANCE, (context) =>
+    context.openRoute({ name: 'todoEditor', todoId: getFirstTodo(context).id }),
+  ),
+  'glance-undo': fromLivedIn(QUICK_GLANCE, (context) =>
+    context.dispatch(deleteTodo(getFirstTodo(context))),
+  ),
 };

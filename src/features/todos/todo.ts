@@ -11,15 +11,25 @@ export interface Todo {
   createdAt: number;
 }
 
+/** Dates as `YYYY-MM-DD` and ids both compare by code unit. */
+function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+function compareTodos(first: Todo, second: Todo): number {
+  return (
+    compareStrings(first.dueDate, second.dueDate) ||
+    first.createdAt - second.createdAt ||
+    compareStrings(first.id, second.id)
+  );
+}
+
 /**
  * Today holds what is due today, what is overdue and unfinished, and what was finished today.
- * Each list is ordered by due date, then by creation.
+ * Each list is ordered by due date, then by creation, so that ticking never moves a row.
  */
 export function groupTodos(todos: readonly Todo[], today: LocalDate) {
-  const sortedTodos = [...todos].sort(
-    (first, second) =>
-      Date.parse(first.dueDate) - Date.parse(second.dueDate) || first.createdAt - second.createdAt,
-  );
+  const sortedTodos = [...todos].sort(compareTodos);
   return {
     today: sortedTodos.filter(
       ({ dueDate, completedOn }) =>
@@ -27,4 +37,9 @@ export function groupTodos(todos: readonly Todo[], today: LocalDate) {
     ),
     upcoming: sortedTodos.filter(({ dueDate }) => dueDate > today),
   };
+}
+
+/** Later than every `createdAt` in `todos`, also within one millisecond or with the clock set back. */
+export function getNextCreatedAt(todos: readonly Todo[], nowMs: number): number {
+  return todos.reduce((timeMs, { createdAt }) => Math.max(timeMs, createdAt + 1), nowMs);
 }

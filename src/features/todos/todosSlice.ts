@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { createAppSelector } from '../../store/createAppSelector';
 import { databaseLoaded } from '../../store/events';
@@ -13,9 +13,10 @@ export const todosSlice = createSlice({
   name: 'todos',
   initialState,
   reducers: {
-    todoSaved: (state, { payload }: PayloadAction<Todo>) => upsertById(state, payload),
+    // Reading the draft would create a proxy for each to-do.
+    todoSaved: (state, { payload }: PayloadAction<Todo>) => upsertById(original(state)!, payload),
     todoDeleted: (state, { payload }: PayloadAction<string>) =>
-      state.filter(({ id }) => id !== payload),
+      original(state)!.filter(({ id }) => id !== payload),
   },
   extraReducers: (builder) =>
     builder.addCase(databaseLoaded, (_state, { payload }) => payload.todos),
@@ -23,10 +24,9 @@ export const todosSlice = createSlice({
 
 export const { todoSaved, todoDeleted } = todosSlice.actions;
 
-export const selectTodo = (state: RootState, todoId: string) =>
-  state.todos.find(({ id }) => id === todoId);
+export const selectTodos = (state: RootState) => state.todos;
 
-export const selectTodoGroups = createAppSelector(
-  [(state) => state.todos, selectToday],
-  groupTodos,
-);
+export const selectTodo = (state: RootState, todoId: string) =>
+  selectTodos(state).find(({ id }) => id === todoId);
+
+export const selectTodoGroups = createAppSelector([selectTodos, selectToday], groupTodos);

@@ -1,5 +1,8 @@
 import type { Database, SqlStatement } from '../../services/Database';
+import type { LocalDate } from '../../services/DatePicker';
 import type { Todo } from './todo';
+
+const COMPLETED_RETENTION_DAYS = 30;
 
 export function readTodos(database: Database): Promise<Todo[]> {
   return database.queryRows<Todo>({
@@ -19,4 +22,12 @@ export function upsertTodo({ id, text, dueDate, completedOn, createdAt }: Todo):
 
 export function deleteTodoRow(todoId: string): SqlStatement {
   return { sql: 'DELETE FROM todos WHERE id = ?', params: [todoId] };
+}
+
+/** No list shows a to-do that was due and finished before today, so the user cannot delete it. */
+export function deleteExpiredTodos(today: LocalDate): SqlStatement {
+  return {
+    sql: 'DELETE FROM todos WHERE max(due_date, completed_on) < date(?, ?)',
+    params: [today, `-${COMPLETED_RETENTION_DAYS} days`],
+  };
 }

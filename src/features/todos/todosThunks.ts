@@ -5,9 +5,9 @@ import { logError } from '../../utils/logError';
 import { commitChange, type Change } from '../storage/commitChange';
 import { selectToday } from '../system/systemSlice';
 import { toastDismissed, toastShown } from '../toast/toastSlice';
-import type { Todo } from './todo';
-import { selectTodo, todoDeleted, todoSaved } from './todosSlice';
-import { deleteTodoRow, upsertTodo } from './todosSql';
+import { getNextCreatedAt, type Todo } from './todo';
+import { selectTodo, selectTodos, todoDeleted, todoSaved } from './todosSlice';
+import { deleteExpiredTodos, deleteTodoRow, upsertTodo } from './todosSql';
 
 type TodoFields = Pick<Todo, 'text' | 'dueDate'>;
 
@@ -17,15 +17,17 @@ function createSaveChange(todo: Todo): Change {
 
 export const addTodo =
   (fields: TodoFields): AsyncThunk<boolean> =>
-  (dispatch, _getState, { clock, security }) => {
-    const todo = {
-      id: security.createUuid(),
-      ...fields,
-      completedOn: null,
-      createdAt: clock.getNowMs(),
-    };
-    return dispatch(commitChange(() => createSaveChange(todo)));
-  };
+  (dispatch, _getState, { clock, security }) =>
+    dispatch(
+      commitChange((state) => {
+        const createdAt = getNextCreatedAt(selectTodos(state), clock.getNowMs());
+        const todo = { id: security.createUuid(), ...fields, completedOn: null, createdAt };
+        return {
+          statements: [deleteExpiredTodos(selectToday(state)), upsertTodo(todo)],
+          action: todoSaved(todo),
+        };
+      }),
+    );
 
 export const editTodo = (todoId: string, fields: TodoFields) =>
   commitChange((state) => {

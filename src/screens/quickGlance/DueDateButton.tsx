@@ -14,10 +14,11 @@ import { useDueDateText } from './useDueDateText';
 
 interface DueDateButtonProps {
   dueDate: LocalDate;
+  isIconOnly?: boolean;
   onChange: (dueDate: LocalDate) => void;
 }
 
-export function DueDateButton({ dueDate, onChange }: DueDateButtonProps) {
+export function DueDateButton({ dueDate, isIconOnly = false, onChange }: DueDateButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
@@ -36,9 +37,11 @@ export function DueDateButton({ dueDate, onChange }: DueDateButtonProps) {
     >
       <View style={[styles.capsule, { backgroundColor: colors.border }]}>
         <Icon icon={Calendar} size={15} />
-        <AppText variant="row" size={14} maxScale={1.1}>
-          {text}
-        </AppText>
+        {!isIconOnly && (
+          <AppText variant="row" size={14} maxScale={1.1}>
+            {text}
+          </AppText>
+        )}
       </View>
     </SpringPressable>
   );
@@ -48,6 +51,8 @@ const styles = StyleSheet.create({
   touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   capsule: {
     height: 36,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DragHandle } from '../../components/DragHandle';
 import { ListRow } from '../../components/ListRow';
@@ -12,7 +13,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SpringPressable } from '../../components/SpringPressable';
 import { useDragToClose } from '../../components/useDragToClose';
-import { AppText } from '../../components/AppText';
+import { selectKeyboardHeight } from '../../features/system/systemSlice';
 import { selectTodoGroups } from '../../features/todos/todosSlice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLayer } from '../../hooks/useLayer';
@@ -50,7 +51,9 @@ function TodayHeader() {
 
 export function QuickGlanceScreen() {
   const { t } = useTranslation();
-  const { requestClose } = useLayer();
+  const { isTop, requestClose } = useLayer();
+  // Above the keyboard, the notifications would push a newly added to-do out of view.
+  const isComposing = useAppSelector((state) => isTop && selectKeyboardHeight(state) > 0);
   const heading = useGlanceHeading();
   const groups = useAppSelector(selectTodoGroups);
   const rows = useMemo(
@@ -82,7 +85,7 @@ export function QuickGlanceScreen() {
           {...heading}
           header={
             <>
-              <RecentNotifications />
+              {!isComposing && <RecentNotifications />}
               <TodayHeader />
             </>
           }

@@ -11,15 +11,20 @@ import { MAX_TODO_LENGTH } from '../../features/todos/todo';
 import { addTodo } from '../../features/todos/todosThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getTextErrorMessage } from '../../i18n/textErrors';
 import type { LocalDate } from '../../services/DatePicker';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 import { DueDateButton } from './DueDateButton';
 
+/** At font scale 1. Below it, the label of the default date would leave no room for the text. */
+const MIN_WIDTH_FOR_DATE_LABEL = 280;
+
 export function TodoComposer() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const isNarrow = useWindowLayout().contentWidth / fontScale < MIN_WIDTH_FOR_DATE_LABEL;
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const [text, setText] = useState('');
@@ -30,6 +35,11 @@ export function TodoComposer() {
   const errorMessage = getTextErrorMessage(text, MAX_TODO_LENGTH);
   useDiscardGuard(!isBlank);
 
+  const handleChange = (newText: string) => {
+    setText(newText);
+    setWasSubmitted(false);
+  };
+
   const handleSubmit = async () => {
     setWasSubmitted(errorMessage !== undefined);
     if (errorMessage) return;
@@ -37,7 +47,7 @@ export function TodoComposer() {
     setText('');
     const isSaved = await dispatch(addTodo({ text: text.trim(), dueDate: pickedDate ?? today }));
     if (isSaved) setPickedDate(null);
-    else setText(text);
+    else setText((newText) => (newText === '' ? text : `${text} ${newText}`));
   };
 
   return (
@@ -54,10 +64,14 @@ export function TodoComposer() {
           value={text}
           returnKeyType="done"
           submitBehavior="submit"
-          onChangeText={setText}
+          onChangeText={handleChange}
           onSubmitEditing={() => void handleSubmit()}
         />
-        <DueDateButton dueDate={pickedDate ?? today} onChange={setPickedDate} />
+        <DueDateButton
+          dueDate={pickedDate ?? today}
+          isIconOnly={isNarrow && pickedDate === null}
+          onChange={setPickedDate}
+        />
         <IconButton
           variant="accent"
           icon={ArrowUp}
