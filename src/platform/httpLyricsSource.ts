@@ -23,15 +23,17 @@ function getDurationSec(durationMs: number | null): number | undefined {
   return durationSec >= 1 && durationSec <= MAX_DURATION_SEC ? durationSec : undefined;
 }
 
+function createOversizeError(): ServiceError {
+  return new ServiceError('DATA_CORRUPT', `The reply exceeds ${MAX_REPLY_BYTES} bytes`);
+}
+
 function parseReply(status: number, body: string): string | null {
   if (status !== 200 && status !== 404) throw new ServiceError('UNAVAILABLE', `HTTP ${status}`);
-  if (new TextEncoder().encode(body).length > MAX_REPLY_BYTES) {
-    throw new ServiceError('DATA_CORRUPT', `The reply exceeds ${MAX_REPLY_BYTES} bytes`);
-  }
+  if (new TextEncoder().encode(body).length > MAX_REPLY_BYTES) throw createOversizeError();
+
   const json = parseJson(body);
   if (status === 404 && missSchema.safeParse(json).success) return null;
-
-  const { data: track } = trackSchema.safeParse(json);
+  const track = status === 200 ? trackSchema.safeParse(json).data : undefined;
   if (!track) throw new ServiceError('DATA_CORRUPT', `The HTTP ${status} reply is not a track`);
   return track.instrumental || !track.syncedLyrics ? null : track.syncedLyrics;
 }
@@ -45,6 +47,8 @@ export function createHttpLyricsSource(serverUrl: string, appVersion: string): L
         params: { track_name: title, artist_name: artist, duration: getDurationSec(durationMs) },
         headers: { 'Lrclib-Client': `Ninekey/${appVersion}` },
         timeout: TIMEOUT_MS,
+        // React Native stores and sends cookies by default, which would identify the phone.
+        withCredentials: false,
         responseType: 'text',
         validateStatus: () => true,
         // axios ignores `maxContentLength` on the phone, so an oversized download is aborted here.
@@ -55,9 +59,7 @@ export function createHttpLyricsSource(serverUrl: string, appVersion: string): L
       });
 
       const { status, data } = await request.catch((error: unknown) => {
-        if (controller.signal.aborted) {
-          throw new ServiceError('DATA_CORRUPT', `The reply exceeds ${MAX_REPLY_BYTES} bytes`);
-        }
+        if (controller.signal.aborted) throw createOversizeError();
         // Only the code: the error's own text can hold the address, with the title and artist.
         const code = axios.isAxiosError(error) ? error.code : undefined;
         throw new ServiceError('UNAVAILABLE', `The request failed with code ${code}`);

@@ -13,10 +13,7 @@ const DELETE_OLDEST_TRACKS: SqlStatement = {
   params: [MAX_CACHED_TRACKS],
 };
 
-/** One server's "no match" says nothing about another server. */
-export const DELETE_CACHED_MISSES: SqlStatement = {
-  sql: 'DELETE FROM lyrics_cache WHERE lrc IS NULL',
-};
+export const DELETE_CACHED_TRACKS: SqlStatement = { sql: 'DELETE FROM lyrics_cache' };
 
 type CacheKey = [title: string, artist: string, durationSec: number];
 
@@ -27,12 +24,14 @@ export function createCachedLyricsSource(
   clock: SystemClock,
 ): LyricsSource {
   const readCache = async (key: CacheKey) => {
+    const nowMs = clock.getNowMs();
     try {
+      // A miss dated in the future was stored under a wrong clock, and could last for years.
       const [row] = await database.queryRows<{ lrc: string | null }>({
         sql: `SELECT lrc FROM lyrics_cache
               WHERE title = ? AND artist = ? AND duration_sec = ?
-                AND (lrc IS NOT NULL OR fetched_at > ?)`,
-        params: [...key, clock.getNowMs() - MISS_LIFETIME_MS],
+                AND (lrc IS NOT NULL OR (fetched_at > ? AND fetched_at <= ?))`,
+        params: [...key, nowMs - MISS_LIFETIME_MS, nowMs],
       });
       return row;
     } catch (error) {

@@ -19,6 +19,9 @@ export const mediaSlice = createSlice({
   initialState,
   reducers: {
     sessionsChanged(state, { payload }: PayloadAction<MediaSession[]>) {
+      const isPaused = ({ packageName, playbackState }: MediaSession) =>
+        packageName === state.pausedPackageName && playbackState === 'paused';
+      if (state.sessions.some(isPaused) && !payload.some(isPaused)) state.pausedPackageName = null;
       state.sessions = payload;
     },
     playerPaused(state, { payload }: PayloadAction<string>) {

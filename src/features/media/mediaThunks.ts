@@ -5,7 +5,7 @@ import type { AsyncThunk } from '../../store/types';
 import { logError } from '../../utils/logError';
 import { settingsChanged } from '../settings/settingsSlice';
 import { showToastOnFailure } from '../toast/toastThunks';
-import { DELETE_CACHED_MISSES } from './cachedLyricsSource';
+import { DELETE_CACHED_TRACKS } from './cachedLyricsSource';
 import { selectLyricsServerUrl } from './mediaSelectors';
 import { playerPaused } from './mediaSlice';
 
@@ -22,8 +22,9 @@ export const saveLyricsServer =
   (serverUrl: string): AsyncThunk =>
   async (dispatch, getState, { database }) => {
     if (serverUrl === selectLyricsServerUrl(getState())) return;
+    // One server's replies say nothing about another's, and the cache is a listening history.
     await database
-      .executeTransaction([DELETE_CACHED_MISSES])
+      .executeTransaction([DELETE_CACHED_TRACKS])
       .catch((error: unknown) => logError('Clearing the lyrics cache', error));
     dispatch(settingsChanged({ lyricsServerUrl: serverUrl }));
   };

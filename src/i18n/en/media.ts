@@ -12,7 +12,7 @@ export const media = {
     lyrics: {
       title: 'Lyrics',
       loading: 'Looking for lyrics…',
-      notFound: 'No synced lyrics for this track.',
+      notFound: "No lyrics. The server has none for this track, or couldn't be reached.",
       noServer: 'To see lyrics, add a lyrics server in the media filter.',
       nothingPlaying: 'Nothing is playing.',
     },
@@ -26,7 +26,7 @@ export const media = {
     server: {
       label: 'Lyrics server',
       privacy:
-        'The title, artist and length of what you play are sent to this server. While the field is empty, nothing is sent.',
+        'The title, artist and length of what you play are sent to this server. Without one, nothing is sent.',
       test: 'Test connection',
       saveAndTest: 'Save and test',
       remove: 'Remove server',

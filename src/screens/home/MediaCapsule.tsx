@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '../../components/AppIcon';
-import { AppText } from '../../components/AppText';
+import { AppText, getTextStyle } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FloatingSurface } from '../../components/FloatingSurface';
 import { IconButton } from '../../components/IconButton';
@@ -21,15 +21,27 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { mediaAppToggled } from '../../features/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
 
-function Summary({ app, title, subtitle }: { app: AppEntry; title: string; subtitle: string }) {
+const TITLE_TEXT = { variant: 'row', size: 15, maxScale: 1.2 } as const;
+
+interface SummaryProps {
+  app: AppEntry;
+  title: string;
+  subtitle: string;
+  /** A second line of the title takes the place of the subtitle, so that the height is constant. */
+  canWrapTitle?: boolean;
+}
+
+function Summary({ app, title, subtitle, canWrapTitle = false }: SummaryProps) {
+  const { lineHeight = 0 } = getTextStyle(useTheme(), TITLE_TEXT);
   return (
     <>
       <View style={styles.icon}>
         <AppIcon source={app} size={36} />
       </View>
-      <View style={styles.text}>
-        <AppText variant="row" size={15} maxScale={1.2} numberOfLines={1}>
+      <View style={[styles.text, { maxHeight: 2 * lineHeight }]}>
+        <AppText {...TITLE_TEXT} numberOfLines={canWrapTitle ? 2 : 1} style={styles.line}>
           {title}
         </AppText>
         {subtitle ? (
@@ -39,6 +51,7 @@ function Summary({ app, title, subtitle }: { app: AppEntry; title: string; subti
             color="secondaryText"
             maxScale={1.2}
             numberOfLines={1}
+            style={styles.line}
           >
             {subtitle}
           </AppText>
@@ -64,7 +77,11 @@ function Player({ session, app }: NowPlaying) {
         onPress={() => openRoute({ name: 'lyrics' })}
         style={styles.summary}
       >
-        <Summary app={app} title={line || title} subtitle={line ? track : session.artist} />
+        {line ? (
+          <Summary app={app} title={line} subtitle={track} canWrapTitle />
+        ) : (
+          <Summary app={app} title={title} subtitle={session.artist} />
+        )}
       </SpringPressable>
       <PlayerControls session={session} />
     </FloatingSurface>
@@ -123,5 +140,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   icon: { overflow: 'hidden', borderRadius: RADIUS.full },
-  text: { flex: 1 },
+  text: { flex: 1, overflow: 'hidden' },
+  line: { flexShrink: 0 },
 });

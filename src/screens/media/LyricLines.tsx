@@ -5,12 +5,15 @@ import { AppText } from '../../components/AppText';
 import type { LyricLine } from '../../features/media/parseLrc';
 import { useLyricIndex } from '../../features/media/useLyricIndex';
 import { useEntrance } from '../../hooks/useEntrance';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { useServices } from '../../hooks/useServices';
 import type { MediaSession } from '../../services/MediaSessions';
+import { setAlpha } from '../../theme/colorMath';
 import { SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
 
 const PREVIOUS_LINE_COUNT = 1;
-const VISIBLE_LINE_COUNT = 7;
+/** One more than fits, so that a new line enters below the edge. */
+const RENDERED_LINE_COUNT = 8;
 const LINE_PITCH = 44;
 const INSTRUMENTAL_MARK = '♪';
 
@@ -30,7 +33,7 @@ function LineWindow({ lines, currentIndex }: LineWindowProps) {
 
   return (
     <Animated.View style={[styles.lines, slideStyle]}>
-      {lines.slice(firstIndex, firstIndex + VISIBLE_LINE_COUNT).map(({ text }, offset) => {
+      {lines.slice(firstIndex, firstIndex + RENDERED_LINE_COUNT).map(({ text }, offset) => {
         const isCurrent = firstIndex + offset === currentIndex;
         return (
           <AppText
@@ -49,24 +52,29 @@ function LineWindow({ lines, currentIndex }: LineWindowProps) {
   );
 }
 
-export function LyricLines({
-  lines,
-  session,
-}: {
+interface LyricLinesProps {
   lines: readonly LyricLine[];
   session: MediaSession;
-}) {
-  const { isCompact } = useWindowLayout();
+}
+
+/** Fills its parent, and fades out towards the bottom edge. */
+export function LyricLines({ lines, session }: LyricLinesProps) {
+  const { colors } = useTheme();
+  const { GradientView } = useServices().views;
   const currentIndex = useLyricIndex(lines, session);
-  const height = (isCompact ? VISIBLE_LINE_COUNT - 2 : VISIBLE_LINE_COUNT) * LINE_PITCH;
   return (
-    <View style={[styles.viewport, { height }]}>
+    <View style={[StyleSheet.absoluteFill, styles.viewport]}>
       <LineWindow key={currentIndex} lines={lines} currentIndex={currentIndex} />
+      <GradientView
+        colors={[setAlpha(colors.sheet, 0), setAlpha(colors.sheet, 0.8), colors.sheet]}
+        style={styles.fade}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden', marginTop: SPACING.md, paddingHorizontal: SPACING.xs },
+  viewport: { overflow: 'hidden', paddingHorizontal: SPACING.xs },
   lines: { gap: SPACING.lg },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '28%' },
 });

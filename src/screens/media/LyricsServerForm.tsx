@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -30,23 +30,28 @@ export function LyricsServerForm() {
   const savedUrl = useAppSelector(selectLyricsServerUrl);
   const [text, setText] = useState(savedUrl);
   const [status, setStatus] = useState<FormStatus>('editing');
+  // A test's result applies only if the text was not edited while it ran.
+  const editCount = useRef(0);
   const { serverUrl, error } = parseServerUrl(text);
   const isChanged = serverUrl !== savedUrl;
+  const canSubmit = isChanged || savedUrl !== '';
   useDiscardGuard(isChanged);
 
   const handleChange = (newText: string) => {
+    editCount.current += 1;
     setText(newText);
     setStatus('editing');
   };
 
   const handleSubmit = async () => {
+    if (!canSubmit || status === 'testing') return;
     if (error) return setStatus('invalid');
+    const submittedEditCount = editCount.current;
     setText(serverUrl);
     setStatus('testing');
     await dispatch(saveLyricsServer(serverUrl));
     const result = serverUrl === '' ? 'removed' : await dispatch(testLyricsServer(serverUrl));
-    // A result for an address that has been edited since would mislead.
-    setStatus((currentStatus) => (currentStatus === 'testing' ? result : currentStatus));
+    if (editCount.current === submittedEditCount) setStatus(result);
   };
 
   const getSubmitLabel = () => {
@@ -76,7 +81,7 @@ export function LyricsServerForm() {
         <Button
           variant={isChanged ? 'primary' : 'secondary'}
           label={getSubmitLabel()}
-          isDisabled={!isChanged && savedUrl === ''}
+          isDisabled={!canSubmit}
           isBusy={status === 'testing'}
           onPress={() => void handleSubmit()}
         />

@@ -2,6 +2,7 @@ import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Music from 'lucide-react-native/icons/music';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppIcon } from '../../components/AppIcon';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -21,7 +22,11 @@ import { routeReplaced } from '../../features/navigation/navigationSlice';
 import { NotificationAccessCard } from '../../features/notifications/NotificationAccessCard';
 import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { LyricLines } from './LyricLines';
+
+/** The same in every state, so that the player's buttons stay under the finger between tracks. */
+const CONTENT_HEIGHTS = { regular: 308, compact: 220 };
 
 function LyricsContent() {
   const { t } = useTranslation();
@@ -46,6 +51,7 @@ function LyricsContent() {
 export function LyricsSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isCompact } = useWindowLayout();
   const nowPlaying = useAppSelector(selectNowPlaying);
 
   return (
@@ -56,7 +62,7 @@ export function LyricsSheet() {
           <SheetHeader
             title={nowPlaying.session.title || getAppName(nowPlaying.app)}
             subtitle={nowPlaying.session.artist}
-            leading={<AppIcon source={nowPlaying.app} size={44} />}
+            leading={!isCompact && <AppIcon source={nowPlaying.app} size={44} />}
             trailing={<PlayerControls session={nowPlaying.session} />}
           />
         ) : (
@@ -64,8 +70,10 @@ export function LyricsSheet() {
         )
       }
     >
-      <LyricsContent />
-      <Stack top="md">
+      <Stack top="md" gap="md">
+        <View style={{ minHeight: CONTENT_HEIGHTS[isCompact ? 'compact' : 'regular'] }}>
+          <LyricsContent />
+        </View>
         <Button
           variant="secondary"
           icon={SlidersHorizontal}
