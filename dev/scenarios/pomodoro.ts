@@ -1,20 +1,75 @@
-import { controlTimer } from '../../src/features/pomodoro/pomodoroThunks';
+import { updateAppPreferences } from '../../src/features/apps/appsThunks';
+import { changeTimerSettings, controlTimer } from '../../src/features/pomodoro/pomodoroThunks';
+import { settingsChanged } from '../../src/features/settings/settingsSlice';
+import type { PermissionName } from '../../src/services/Permissions';
 import type { LauncherDriver } from '../launcherDriver';
-import { fromLivedIn } from './defineScenario';
+import { revokePermission } from './baseStates';
+import { fromFreshInstall, fromLivedIn, runSteps } from './defineScenario';
 import type { Scenarios } from './ScenarioContext';
 
 /** 18:24 of the default 25 minutes remain. */
 const ELAPSED_FOCUS_MS = (6 * 60 + 36) * 1000;
+const LONGEST_SETTINGS = { focusMin: 120, shortBreakMin: 120, longBreakMin: 120, rounds: 12 };
+const TIMER_ROUTE = { name: 'pomodoro' } as const;
 
-function startSecondRound({ phone, dispatch }: LauncherDriver): void {
-  phone.clock.shiftWallClock(-ELAPSED_FOCUS_MS);
-  dispatch(controlTimer('start'));
-  dispatch(controlTimer('skip'));
-  dispatch(controlTimer('skip'));
-  phone.clock.shiftWallClock(ELAPSED_FOCUS_MS);
-}
+const startAtPhase =
+  (phaseIndex: number) =>
+  ({ dispatch }: LauncherDriver) => {
+    dispatch(controlTimer('start'));
+    for (let index = 0; index < phaseIndex; index++) dispatch(controlTimer('skip'));
+  };
+
+const startSecondRound = runSteps(
+  ({ phone }) => phone.clock.shiftWallClock(-ELAPSED_FOCUS_MS),
+  startAtPhase(2),
+  // The skipped break's alert must be cancelled before the clock passes it.
+  () => new Promise((resolve) => setTimeout(resolve)),
+  ({ phone }) => phone.clock.shiftWallClock(ELAPSED_FOCUS_MS),
+);
+
+const denyPermission = (name: PermissionName) => (driver: LauncherDriver) => {
+  driver.dispatch(settingsChanged({ hasRequestedTimerPermissions: true }));
+  revokePermission(driver, name);
+};
+
+const openSettings = runSteps(TIMER_ROUTE, { name: 'pomodoroSettings' });
 
 export const POMODORO_SCENARIOS: Scenarios = {
-  pomodoro: fromLivedIn(startSecondRound, { name: 'pomodoro' }),
+  pomodoro: fromLivedIn(startSecondRound, TIMER_ROUTE),
   'pomodoro-home': fromLivedIn(startSecondRound),
+  'pomodoro-idle': fromFreshInstall(TIMER_ROUTE),
+  'pomodoro-paused': fromFreshInstall(
+    startSecondRound,
+    ({ dispatch }) => dispatch(controlTimer('pause')),
+    TIMER_ROUTE,
+  ),
+  'pomodoro-long-break': fromFreshInstall(startAtPhase(7), TIMER_ROUTE),
+  'pomodoro-longest': fromFreshInstall(
+    ({ dispatch }) => dispatch(changeTimerSettings(LONGEST_SETTINGS)),
+    startAtPhase(20),
+    TIMER_ROUTE,
+  ),
+  'pomodoro-silent-alerts': fromFreshInstall(
+    denyPermission('postNotifications'),
+    startSecondRound,
+    TIMER_ROUTE,
+  ),
+  'pomodoro-late-alerts': fromFreshInstall(
+    denyPermission('exactAlarms'),
+    startAtPhase(1),
+    TIMER_ROUTE,
+  ),
+  'pomodoro-settings': fromFreshInstall(openSettings),
+  'pomodoro-settings-error': fromFreshInstall(openSettings, async ({ fillInput, pressControl }) => {
+    await fillInput('Rounds', '13');
+    await pressControl('Save');
+  }),
+  'launch-delay-sheet': fromLivedIn(({ openRoute, getAppEntry }) =>
+    openRoute({ name: 'launchDelay', appId: getAppEntry('Video').id }),
+  ),
+  'launch-delay-first-use': fromFreshInstall(async ({ dispatch, openRoute, getAppEntry }) => {
+    const appId = getAppEntry('Social').id;
+    await dispatch(updateAppPreferences(appId, { launchDelaySec: 30 }));
+    openRoute({ name: 'launchCountdown', appId });
+  }),
 };

@@ -1,11 +1,13 @@
+import { i18n } from '../../i18n/i18n';
 import { createAppSelector } from '../../store/createAppSelector';
 import type { EffectScope } from '../../store/createEffectScope';
 import type { RootState } from '../../store/types';
-import { runDetached } from '../../utils/logError';
+import { logError } from '../../utils/logError';
 import { startTimer } from '../../utils/startTimer';
 import { selectIsGranted } from '../permissions/permissionsSlice';
 import { selectIsForeground, selectNowMs } from '../system/systemSlice';
 import { refreshClock } from '../system/systemThunks';
+import { toastShown } from '../toast/toastSlice';
 import { isRunning, listRemainingPhases } from './pomodoroMachine';
 import { selectIsFocusRunning, selectPomodoroSettings, selectSession } from './pomodoroSlice';
 import { createTimerSchedule } from './timerSchedule';
@@ -36,18 +38,38 @@ const selectPhaseTimerInputs = createAppSelector(
     isForeground && isRunning(session) ? { endsAt: session.endsAt } : null,
 );
 
-function startAlertScheduling({ getState, services, observe }: EffectScope): void {
+function startAlertScheduling({ dispatch, getState, services, observe }: EffectScope): void {
   const { clock, timerAlerts } = services;
   let scheduledCycleEndsAt: number | null = null;
+  let hasLastUpdateFailed = false;
 
-  observe(selectScheduleInputs, ({ cycleEndsAt, settings, isExact }) => {
-    const hasCycleCompleted =
-      scheduledCycleEndsAt !== null && scheduledCycleEndsAt <= clock.getNowMs();
-    scheduledCycleEndsAt = cycleEndsAt;
-
+  const updateAlerts = async () => {
+    const { settings, isExact } = selectScheduleInputs(getState());
     const schedule = createTimerSchedule(selectRemainingPhases(getState()), settings, isExact);
-    if (schedule) runDetached('Scheduling timer alerts', timerAlerts.replaceSchedule(schedule));
-    else if (!hasCycleCompleted) runDetached('Clearing timer alerts', timerAlerts.clearSchedule());
+    const update = schedule ? timerAlerts.replaceSchedule(schedule) : timerAlerts.clearSchedule();
+    try {
+      await update;
+      hasLastUpdateFailed = false;
+    } catch (error) {
+      logError('Updating timer alerts', error);
+      if (schedule && !hasLastUpdateFailed) {
+        dispatch(toastShown({ message: i18n.t('pomodoro.alerts.failed') }));
+      }
+      hasLastUpdateFailed = true;
+    }
+  };
+
+  observe(selectScheduleInputs, ({ cycleEndsAt }) => {
+    // The alert of the long break's end may still be due, and it removes the countdown itself.
+    const hasCycleCompleted =
+      cycleEndsAt === null &&
+      scheduledCycleEndsAt !== null &&
+      scheduledCycleEndsAt <= clock.getNowMs();
+    scheduledCycleEndsAt = cycleEndsAt;
+    if (!hasCycleCompleted) void updateAlerts();
+  });
+  observe(selectNowMs, () => {
+    if (hasLastUpdateFailed) void updateAlerts();
   });
 }
 

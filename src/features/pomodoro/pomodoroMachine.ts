@@ -77,7 +77,7 @@ export function getRemainingMs(
  * The session that follows when the current phase ends at `endMs`. After the long break the timer
  * waits, so that a forgotten one does not ring all night.
  */
-export function endPhase(
+function endPhase(
   session: PomodoroSession,
   settings: PomodoroSettings,
   endMs: number,
@@ -124,6 +124,16 @@ export function applyControl(
     case 'reset':
       return { phase: 'idle' };
   }
+}
+
+/** A phase that waits to begin takes its length from `settings`. One that has begun keeps its own. */
+export function applySettings(
+  session: PomodoroSession,
+  settings: PomodoroSettings,
+): PomodoroSession {
+  if (session.phase !== 'paused' || session.remainingSec < session.durationSec) return session;
+  const position = createPosition(session.pausedPhase, session.round, settings);
+  return createPaused(position, position.durationSec);
 }
 
 /** `session` and the phases that follow it by themselves, up to the long break. */

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { clockUpdated, settingsRestored } from '../../store/events';
 import type { RootState } from '../../store/types';
-import { advanceSession, applyControl, type TimerControl } from './pomodoroMachine';
+import { advanceSession, applyControl, applySettings, type TimerControl } from './pomodoroMachine';
 import {
   DEFAULT_POMODORO_SETTINGS,
   type PomodoroSettings,
@@ -26,7 +26,8 @@ export const pomodoroSlice = createSlice({
       { payload }: PayloadAction<{ settings: PomodoroSettings; nowMs: number }>,
     ) {
       // Phases that have already ended did so under the old settings.
-      state.session = advanceSession(state.session, state.settings, payload.nowMs);
+      const session = advanceSession(state.session, state.settings, payload.nowMs);
+      state.session = applySettings(session, payload.settings);
       state.settings = payload.settings;
     },
   },
@@ -36,6 +37,7 @@ export const pomodoroSlice = createSlice({
         state.session = advanceSession(state.session, state.settings, payload.nowMs);
       })
       .addCase(settingsRestored, (state, { payload }) => {
+        state.session = applySettings(state.session, payload.pomodoroSettings);
         state.settings = payload.pomodoroSettings;
       }),
 });

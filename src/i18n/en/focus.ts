@@ -40,6 +40,7 @@ export const focus = {
         shortBreak: 'Take a {{minutes}} min break.',
         longBreak: 'Take a long break of {{minutes}} min.',
       },
+      failed: "Couldn't set the timer's alerts. Trying again in a minute.",
       cycleComplete: 'All rounds are done. Start again when you are ready.',
     },
     channels: { countdown: 'Running timer', alerts: 'Timer alerts' },
