@@ -40,6 +40,7 @@ export function createFakeBilling(context: PhoneContext, foreground: Foreground)
     pendingProductIds: [],
   });
   let requestCount = 0;
+  let replySuspension: Promise<void> | undefined;
 
   function getEntitlement(): StoreEntitlement {
     return {
@@ -70,7 +71,13 @@ export function createFakeBilling(context: PhoneContext, foreground: Foreground)
     purchase: (productId) =>
       contactStore(() => foreground.runInBackground(() => completePurchase(productId))),
     restore: () => contactStore(getEntitlement),
-    currentEntitlement: () => contactStore(getEntitlement),
+
+    async currentEntitlement() {
+      const entitlement = await contactStore(getEntitlement);
+      await replySuspension;
+      return entitlement;
+    },
+
     subscribe: settlements.subscribe,
   };
 
@@ -83,6 +90,13 @@ export function createFakeBilling(context: PhoneContext, foreground: Foreground)
     /** Changes the account with no event: a purchase on another phone, an expiry or a refund. */
     setPurchasedProducts: (productIds: readonly ProductId[]) =>
       context.updateState(state, { purchasedProductIds: [...productIds] }),
+
+    /** `currentEntitlement` reads the account at once, and replies when the returned function is called. */
+    suspendEntitlementReplies(): () => void {
+      let deliverReplies: () => void;
+      replySuspension = new Promise((resolve) => (deliverReplies = resolve));
+      return () => deliverReplies();
+    },
 
     settlePendingPurchases(outcome: 'paid' | 'declined'): void {
       if (outcome === 'paid') state.purchasedProductIds.push(...state.pendingProductIds);

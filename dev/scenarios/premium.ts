@@ -1,9 +1,59 @@
-import { fromLivedIn } from './defineScenario';
-import type { Scenarios } from './ScenarioContext';
+import { DAY_MS } from '../../src/constants/time';
+import { checkEntitlement, purchasePlan } from '../../src/features/premium/premiumThunks';
+import type { Plan } from '../../src/services/Billing';
+import type { BillingMode } from '../billing.fake';
+import type { LauncherDriver } from '../launcherDriver';
+import { fromFreshInstall, fromLivedIn, runSteps } from './defineScenario';
+import type { ScenarioContext, Scenarios } from './ScenarioContext';
+
+const PAYWALL_ROUTE = { name: 'paywall' } as const;
+
+export const buyPlan =
+  (plan: Plan) =>
+  ({ dispatch }: LauncherDriver) =>
+    dispatch(purchasePlan(plan));
+
+export async function expireSubscription({ phone, dispatch }: LauncherDriver): Promise<void> {
+  phone.billing.setPurchasedProducts([]);
+  await dispatch(checkEntitlement());
+}
+
+const setBillingMode =
+  (mode: BillingMode) =>
+  ({ phone }: LauncherDriver) =>
+    phone.billing.setMode(mode);
+
+const pressOnPaywall = (name: string) =>
+  runSteps(PAYWALL_ROUTE, async ({ waitForText, pressControl }: ScenarioContext) => {
+    await waitForText('€');
+    await pressControl(name);
+  });
 
 export const PREMIUM_SCENARIOS: Scenarios = {
-  premium: fromLivedIn({ name: 'paywall' }),
-  'premium-offline': fromLivedIn(({ phone }) => phone.billing.setMode('offline'), {
-    name: 'paywall',
-  }),
+  premium: fromLivedIn(PAYWALL_ROUTE),
+  'premium-loading': fromFreshInstall(
+    ({ phone }) => phone.faults.suspendCalls('billing.getProducts'),
+    PAYWALL_ROUTE,
+  ),
+  'premium-offline': fromFreshInstall(setBillingMode('offline'), PAYWALL_ROUTE),
+  'premium-buying': fromFreshInstall(
+    ({ phone }) => phone.faults.suspendCalls('billing.purchase'),
+    pressOnPaywall('Buy Lifetime'),
+  ),
+  'premium-cancelled': fromFreshInstall(
+    setBillingMode('cancelled'),
+    pressOnPaywall('Buy Lifetime'),
+  ),
+  'premium-refused': fromFreshInstall(setBillingMode('refused'), pressOnPaywall('Buy Lifetime')),
+  'premium-pending': fromFreshInstall(setBillingMode('pending'), pressOnPaywall('Buy Lifetime')),
+  'premium-nothing-to-restore': fromFreshInstall(pressOnPaywall('Restore purchase')),
+  'premium-yearly': fromFreshInstall(buyPlan('yearly'), PAYWALL_ROUTE),
+  'premium-lifetime': fromFreshInstall(buyPlan('lifetime'), PAYWALL_ROUTE),
+  'premium-expired': fromFreshInstall(buyPlan('yearly'), expireSubscription, PAYWALL_ROUTE),
+  'premium-unverified': fromFreshInstall(
+    buyPlan('yearly'),
+    setBillingMode('offline'),
+    ({ phone }) => phone.clock.skipTime(8 * DAY_MS),
+    PAYWALL_ROUTE,
+  ),
 };

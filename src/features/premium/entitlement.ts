@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-import { DAY_MS } from '../../constants/time';
+import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { PRODUCT_IDS, type StoreEntitlement } from '../../services/Billing';
 
 export const OFFLINE_GRACE_MS = 7 * DAY_MS;
 const CHECK_INTERVAL_MS = DAY_MS;
+/** Shorter than a day, or a phone that is offline at the same hour each day would lose Premium. */
+const RETRY_INTERVAL_MS = HOUR_MS;
 
 export const entitlementSchema = z.object({
   status: z.enum(['free', 'yearly', 'lifetime', 'expired']),
@@ -25,32 +27,40 @@ export const FREE_ENTITLEMENT: Entitlement = {
   unsettledPurchase: null,
 };
 
-export function isPaying({ status }: Entitlement): boolean {
+function isPaying({ status }: Entitlement): boolean {
   return status === 'yearly' || status === 'lifetime';
 }
 
-/** Absolute, so that setting the clock back does not extend the grace period. */
-function getCheckAgeMs({ checkedAt }: Entitlement, nowMs: number): number {
-  return checkedAt === null ? Infinity : Math.abs(nowMs - checkedAt);
+/** Absolute, so that setting the clock back neither extends the grace period nor delays a check. */
+function getAgeMs(timeMs: number | null, nowMs: number): number {
+  return timeMs === null ? Infinity : Math.abs(nowMs - timeMs);
 }
 
 export function isPremium(entitlement: Entitlement, nowMs: number): boolean {
-  return isPaying(entitlement) && getCheckAgeMs(entitlement, nowMs) <= OFFLINE_GRACE_MS;
+  return isPaying(entitlement) && getAgeMs(entitlement.checkedAt, nowMs) <= OFFLINE_GRACE_MS;
 }
 
 /** `unverified`: paid for, but the store has not confirmed it within the grace period. */
 export type PremiumStatus = Entitlement['status'] | 'pending' | 'unverified';
 
 export function getPremiumStatus(entitlement: Entitlement, nowMs: number): PremiumStatus {
-  if (isPaying(entitlement))
-    return isPremium(entitlement, nowMs) ? entitlement.status : 'unverified';
+  if (isPremium(entitlement, nowMs)) return entitlement.status;
+  if (isPaying(entitlement)) return 'unverified';
   return entitlement.unsettledPurchase === 'pending' ? 'pending' : entitlement.status;
 }
 
-/** A free user with no unsettled purchase is never due, so that phone does not contact the store. */
-export function isCheckDue(entitlement: Entitlement, nowMs: number): boolean {
+/**
+ * A free user with no unsettled purchase is never due, so that phone does not contact the store.
+ * `attemptedAt` is the start of the latest check, whether or not the store answered it.
+ */
+export function isCheckDue(
+  entitlement: Entitlement,
+  attemptedAt: number | null,
+  nowMs: number,
+): boolean {
+  if (getAgeMs(attemptedAt, nowMs) < RETRY_INTERVAL_MS) return false;
   if (entitlement.unsettledPurchase) return true;
-  return isPaying(entitlement) && getCheckAgeMs(entitlement, nowMs) >= CHECK_INTERVAL_MS;
+  return isPaying(entitlement) && getAgeMs(entitlement.checkedAt, nowMs) >= CHECK_INTERVAL_MS;
 }
 
 function getStatus(previous: Entitlement, { purchasedProductIds }: StoreEntitlement) {

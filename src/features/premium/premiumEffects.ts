@@ -1,13 +1,25 @@
 import type { EffectScope } from '../../store/createEffectScope';
-import { selectIsForeground } from '../system/systemSlice';
+import type { RootState } from '../../store/types';
+import { selectIsForeground, selectNowMs } from '../system/systemSlice';
 import { isCheckDue } from './entitlement';
 import { selectEntitlement } from './entitlementSlice';
+import { selectPaywall } from './paywallSlice';
 import { checkEntitlement } from './premiumThunks';
 
-export function startPremium(scope: EffectScope): void {
-  const { dispatch, getState, services, observe, addCleanup } = scope;
+/** Changes on resume and then each minute, since a desk clock can stay in the foreground for days. */
+const selectForegroundNowMs = (state: RootState) =>
+  selectIsForeground(state) ? selectNowMs(state) : null;
+
+export function startPremium({ dispatch, getState, services, observe, addCleanup }: EffectScope) {
+  // A payment is completed outside the launcher, so each resume may find it settled.
   observe(selectIsForeground, (isForeground) => {
-    if (isForeground && isCheckDue(selectEntitlement(getState()), services.clock.getNowMs())) {
+    if (isForeground && selectEntitlement(getState()).unsettledPurchase) {
+      void dispatch(checkEntitlement());
+    }
+  });
+  observe(selectForegroundNowMs, (nowMs) => {
+    const attemptedAt = selectPaywall(getState()).latestCheck?.startedAt ?? null;
+    if (nowMs !== null && isCheckDue(selectEntitlement(getState()), attemptedAt, nowMs)) {
       void dispatch(checkEntitlement());
     }
   });

@@ -7,6 +7,7 @@ import { logError } from '../../utils/logError';
 import { showToastOnFailure } from '../toast/toastThunks';
 import { purchaseAbandoned, purchaseStarted, storeAnswered } from './entitlementSlice';
 import {
+  checkStarted,
   operationEnded,
   operationStarted,
   productsRequested,
@@ -27,13 +28,14 @@ const recordStoreAnswer =
 /** If the store is unreachable, the last entitlement stays. */
 export const checkEntitlement =
   (): AsyncThunk =>
-  async (dispatch, getState, { billing }) => {
-    // A purchase or restore reports its own result, which an older answer must not overwrite.
+  async (dispatch, getState, { billing, clock }) => {
+    // A purchase or restore reports its own result.
     if (selectPaywall(getState()).operation) return;
-    const entitlementAtRequest = getState().entitlement;
+    dispatch(checkStarted(clock.getNowMs()));
+    const check = selectPaywall(getState()).latestCheck;
     try {
       const storeEntitlement = await billing.currentEntitlement();
-      if (getState().entitlement === entitlementAtRequest) {
+      if (selectPaywall(getState()).latestCheck === check) {
         dispatch(recordStoreAnswer(storeEntitlement));
       }
     } catch (error) {
@@ -93,7 +95,7 @@ export const restorePurchases =
         const storeEntitlement = await billing.restore();
         dispatch(recordStoreAnswer(storeEntitlement));
         if (storeEntitlement.purchasedProductIds.length > 0) return 'restored';
-        return storeEntitlement.pendingProductIds.length > 0 ? null : 'nothingToRestore';
+        return storeEntitlement.pendingProductIds.length > 0 ? 'stillPending' : 'nothingToRestore';
       }),
     );
 

@@ -1,6 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -16,6 +17,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLayer } from '../../hooks/useLayer';
 import { PRODUCT_IDS, type Plan } from '../../services/Billing';
+import { SPACING } from '../../theme/scales';
 import { PlanOption } from './PlanOption';
 
 const PLANS: Plan[] = ['yearly', 'lifetime'];
@@ -25,6 +27,7 @@ const NOTICE_TONES = {
   refused: 'error',
   unreachable: 'error',
   nothingToRestore: 'info',
+  stillPending: 'warning',
   restored: 'success',
 } as const;
 
@@ -54,20 +57,21 @@ function PlanChooser() {
 
   return (
     <Stack gap="lg">
-      <Stack>
+      <View role="radiogroup" aria-label={t('premium.choosePlan')} style={styles.plans}>
         {offeredPlans.map((plan) => (
           <PlanOption
             key={plan}
             plan={plan}
             price={getPrice(plan)}
             isSelected={plan === selectedPlan}
+            isDisabled={operation === 'purchase'}
             onSelect={() => setChosenPlan(plan)}
           />
         ))}
-      </Stack>
+      </View>
       <Button
         label={t(`premium.plans.${selectedPlan}.buy`)}
-        isDisabled={isLoading}
+        isDisabled={isLoading || operation === 'restore'}
         isBusy={operation === 'purchase'}
         onPress={() => void dispatch(purchasePlan(selectedPlan))}
       />
@@ -106,6 +110,7 @@ export function PaywallActions() {
         <Button
           variant={canBuy ? 'quiet' : 'primary'}
           label={canBuy ? t('premium.restore') : t('premium.checkAgain')}
+          isDisabled={operation === 'purchase'}
           isBusy={operation === 'restore'}
           onPress={() => void dispatch(restorePurchases())}
         />
@@ -113,3 +118,7 @@ export function PaywallActions() {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  plans: { gap: SPACING.sm },
+});

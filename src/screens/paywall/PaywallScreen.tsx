@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenContent';
 import { selectPremiumStatus } from '../../features/premium/entitlementSlice';
 import { loadPaywall } from '../../features/premium/premiumThunks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { SPACING } from '../../theme/scales';
 import { PaywallActions } from './PaywallActions';
@@ -29,7 +30,9 @@ export function PaywallScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectPremiumStatus);
+  const title = t(`premium.paywall.${status}.title`);
 
+  useAnnouncement(title);
   useEffect(() => void dispatch(loadPaywall()), [dispatch]);
 
   return (
@@ -38,7 +41,7 @@ export function PaywallScreen() {
         <View style={styles.introduction}>
           <Logo />
           <AppText role="heading" variant="title" align="center" style={styles.title}>
-            {t(`premium.paywall.${status}.title`)}
+            {title}
           </AppText>
           <AppText color="secondaryText" align="center">
             {t(`premium.paywall.${status}.detail`)}

@@ -13,10 +13,11 @@ interface PlanOptionProps {
   /** Undefined while the prices are loading. */
   price: string | undefined;
   isSelected: boolean;
+  isDisabled: boolean;
   onSelect: () => void;
 }
 
-export function PlanOption({ plan, price, isSelected, onSelect }: PlanOptionProps) {
+export function PlanOption({ plan, price, isSelected, isDisabled, onSelect }: PlanOptionProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const colorStyle = isSelected
@@ -43,6 +44,7 @@ export function PlanOption({ plan, price, isSelected, onSelect }: PlanOptionProp
             />
           )
         }
+        disabled={isDisabled}
         onPress={onSelect}
       />
     </View>
