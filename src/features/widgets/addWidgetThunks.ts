@@ -9,7 +9,7 @@ import { selectIsPackageHidden } from '../vault/vaultSlice';
 import { appendWidgets, chooseHeightPreset } from './widgetLayout';
 import { selectCanAddWidget, selectIsAddingWidget } from './widgetsSelectors';
 import { additionEnded, additionStarted, providersListed } from './widgetsSlice';
-import { editStacks } from './widgetsThunks';
+import { editStacks, releaseWidgetId } from './widgetsThunks';
 
 /** Binds `widgetId` and resolves its provider, or null if the user did not complete the step. */
 type BindStep = (widgetId: number) => Promise<WidgetProvider | null>;
@@ -45,7 +45,7 @@ const allocateAndPlace =
       const provider = await bind(widgetId);
       if (provider) isStored = await dispatch(configureAndStore(widgetId, provider, stackId));
     } finally {
-      if (!isStored) await widgetHost.releaseWidgetId(widgetId);
+      if (!isStored) dispatch(releaseWidgetId(widgetId));
     }
   };
 

@@ -40,12 +40,23 @@ export function filterWidgets(stacks: Stacks, isKept: (widget: WidgetSlot) => bo
     .filter(({ widgets }) => widgets.length > 0);
 }
 
-/** Appends the widgets of `newStack` to the stack with its id, or `newStack` itself to the list. */
+function getTallerPreset(first: HeightPreset, second: HeightPreset): HeightPreset {
+  return PRESET_HEIGHTS[first] >= PRESET_HEIGHTS[second] ? first : second;
+}
+
+/**
+ * Appends the widgets of `newStack` to the stack with its id, which grows to fit them. If there is
+ * no such stack, appends `newStack` to the list.
+ */
 export function appendWidgets(stacks: Stacks, newStack: WidgetStack): WidgetStack[] {
   if (!stacks.some(({ id }) => id === newStack.id)) return [...stacks, newStack];
   return stacks.map((stack) =>
     stack.id === newStack.id
-      ? { ...stack, widgets: [...stack.widgets, ...newStack.widgets] }
+      ? {
+          id: stack.id,
+          heightPreset: getTallerPreset(stack.heightPreset, newStack.heightPreset),
+          widgets: [...stack.widgets, ...newStack.widgets],
+        }
       : stack,
   );
 }

@@ -4,6 +4,7 @@ import { sortByLabel } from '../library/sortByLabel';
 import { selectIsPremium } from '../premium/entitlementSlice';
 import { selectIsPackageHidden } from '../vault/vaultSlice';
 import { filterWidgets, FREE_WIDGET_LIMIT, listWidgets, type WidgetSlot } from './widgetLayout';
+import type { BindingStatus } from './widgetsSlice';
 
 /** Every stack, with the widgets of hidden apps. */
 export const selectStacks = (state: RootState) => state.widgets.stacks;
@@ -20,14 +21,18 @@ export const selectVisibleWidgets = createAppSelector([selectVisibleStacks], lis
 export const selectCanAddWidget = (state: RootState) =>
   selectIsPremium(state) || selectVisibleWidgets(state).length < FREE_WIDGET_LIMIT;
 
-export type WidgetStatus = 'live' | 'loading' | 'missing' | 'locked';
+export type WidgetStatus = BindingStatus | 'loading' | 'locked';
+
+function selectIsWidgetLocked(state: RootState, widget: WidgetSlot): boolean {
+  if (selectIsPremium(state)) return false;
+  const freeWidgets = selectVisibleWidgets(state).slice(0, FREE_WIDGET_LIMIT);
+  return !freeWidgets.some(({ id }) => id === widget.id);
+}
 
 export function selectWidgetStatus(state: RootState, widget: WidgetSlot): WidgetStatus {
-  const isBound = state.widgets.isBoundByWidgetId[widget.systemWidgetId];
-  if (isBound === false) return 'missing';
-  const index = selectVisibleWidgets(state).findIndex(({ id }) => id === widget.id);
-  if (index >= FREE_WIDGET_LIMIT && !selectIsPremium(state)) return 'locked';
-  return isBound ? 'live' : 'loading';
+  const status = state.widgets.bindingStatuses[widget.systemWidgetId] ?? 'loading';
+  // Premium would not bring back a missing widget, so that one is not offered for unlocking.
+  return status !== 'missing' && selectIsWidgetLocked(state, widget) ? 'locked' : status;
 }
 
 export const selectVisibleProviders = createAppSelector(

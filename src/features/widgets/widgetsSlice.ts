@@ -4,10 +4,13 @@ import type { WidgetProvider } from '../../services/WidgetHost';
 import { databaseLoaded } from '../../store/events';
 import type { WidgetStack } from './widgetLayout';
 
+/** `missing`: the provider is gone. `failed`: the system did not answer. */
+export type BindingStatus = 'live' | 'missing' | 'failed';
+
 interface WidgetsState {
   stacks: WidgetStack[];
-  /** Whether each system widget id still has its provider. An id is absent until it is checked. */
-  isBoundByWidgetId: Record<number, boolean>;
+  /** By system widget id. An id is absent until it is checked. */
+  bindingStatuses: Record<number, BindingStatus>;
   isAdding: boolean;
   /** For the launcher's own picker, which replaces the system's where that one does not work. */
   providers: WidgetProvider[];
@@ -15,7 +18,7 @@ interface WidgetsState {
 
 const initialState: WidgetsState = {
   stacks: [],
-  isBoundByWidgetId: {},
+  bindingStatuses: {},
   isAdding: false,
   providers: [],
 };
@@ -27,8 +30,8 @@ export const widgetsSlice = createSlice({
     stacksChanged(state, { payload }: PayloadAction<WidgetStack[]>) {
       state.stacks = payload;
     },
-    bindingChecked(state, { payload }: PayloadAction<{ widgetId: number; isBound: boolean }>) {
-      state.isBoundByWidgetId[payload.widgetId] = payload.isBound;
+    bindingChecked(state, { payload }: PayloadAction<{ widgetId: number; status: BindingStatus }>) {
+      state.bindingStatuses[payload.widgetId] = payload.status;
     },
     additionStarted(state) {
       state.isAdding = true;

@@ -1,9 +1,9 @@
-import type { AsyncThunk } from '../../store/types';
-import { runDetached } from '../../utils/logError';
+import type { AppThunk, AsyncThunk } from '../../store/types';
+import { logError, runDetached } from '../../utils/logError';
 import { commitChange } from '../storage/commitChange';
 import { extractWidget, filterWidgets, type WidgetSlot, type WidgetStack } from './widgetLayout';
 import { selectStacks } from './widgetsSelectors';
-import { stacksChanged } from './widgetsSlice';
+import { bindingChecked, stacksChanged } from './widgetsSlice';
 import { replaceWidgetStacks } from './widgetsSql';
 
 /** Applies a function of `widgetLayout.ts` to the stored stacks. */
@@ -18,12 +18,29 @@ export const unstackWidget =
   (dispatch, _getState, { security }) =>
     dispatch(editStacks((stacks) => extractWidget(stacks, widgetId, security.createUuid())));
 
+/** An id whose release fails is an orphan, and the next start releases it. */
+export const releaseWidgetId =
+  (widgetId: number): AppThunk =>
+  (_dispatch, _getState, { widgetHost }) =>
+    runDetached('Releasing a widget id', widgetHost.releaseWidgetId(widgetId));
+
 export const removeWidget =
   (widget: WidgetSlot): AsyncThunk =>
+  async (dispatch) => {
+    const isRemoved = await dispatch(
+      editStacks((stacks) => filterWidgets(stacks, ({ id }) => id !== widget.id)),
+    );
+    if (isRemoved) dispatch(releaseWidgetId(widget.systemWidgetId));
+  };
+
+export const checkWidgetBinding =
+  ({ systemWidgetId: widgetId }: WidgetSlot): AsyncThunk =>
   async (dispatch, _getState, { widgetHost }) => {
-    if (
-      await dispatch(editStacks((stacks) => filterWidgets(stacks, ({ id }) => id !== widget.id)))
-    ) {
-      runDetached('Releasing a widget id', widgetHost.releaseWidgetId(widget.systemWidgetId));
+    try {
+      const provider = await widgetHost.getBoundProvider(widgetId);
+      dispatch(bindingChecked({ widgetId, status: provider ? 'live' : 'missing' }));
+    } catch (error) {
+      logError('Checking a widget', error);
+      dispatch(bindingChecked({ widgetId, status: 'failed' }));
     }
   };

@@ -6,11 +6,11 @@ export const widgets = {
     edit: 'Edit widgets',
     freeUsage: '{{usedCount}} of {{limit}} free widgets in use',
     page: 'Widget {{pageNumber}} of {{pageCount}}',
-    nextPage: 'Next widget',
-    previousPage: 'Previous widget',
+    nextPage: 'Shows the next widget of the stack',
     statuses: {
       loading: 'Loading…',
       missing: 'Its app is no longer available',
+      failed: "Couldn't load this widget",
       locked: 'Kept for you. Needs Premium',
     },
     remove: 'Remove',

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -8,9 +8,10 @@ import {
 } from 'react-native-reanimated-carousel';
 
 import { InertView } from '../../components/InertView';
+import { SpringPressable } from '../../components/SpringPressable';
 import { PRESET_HEIGHTS, type WidgetStack } from '../../features/widgets/widgetLayout';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { RADIUS, SPACING } from '../../theme/scales';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 import { WidgetPage } from './WidgetPage';
 
@@ -30,10 +31,8 @@ function PagedWidgets({ stack: { widgets, heightPreset } }: { stack: WidgetStack
   const carouselRef = useRef<CarouselRef>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
-  const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {
-    if (nativeEvent.actionName === 'increment') carouselRef.current?.next();
-    else carouselRef.current?.prev();
-  };
+  const showNextPage = () =>
+    carouselRef.current?.scrollTo({ index: (pageIndex + 1) % widgets.length, animated: true });
 
   return (
     <>
@@ -50,15 +49,10 @@ function PagedWidgets({ stack: { widgets, heightPreset } }: { stack: WidgetStack
           style={{ width: contentWidth - 2 * SPACING.lg, height: PRESET_HEIGHTS[heightPreset] }}
         />
       </View>
-      <View
-        accessible
-        role="img"
+      <SpringPressable
         aria-label={t('widgets.page', { pageNumber: pageIndex + 1, pageCount: widgets.length })}
-        accessibilityActions={[
-          { name: 'increment', label: t('widgets.nextPage') },
-          { name: 'decrement', label: t('widgets.previousPage') },
-        ]}
-        onAccessibilityAction={handleAccessibilityAction}
+        accessibilityHint={t('widgets.nextPage')}
+        onPress={showNextPage}
         style={styles.dots}
       >
         {widgets.map(({ id }, index) => (
@@ -70,7 +64,7 @@ function PagedWidgets({ stack: { widgets, heightPreset } }: { stack: WidgetStack
             ]}
           />
         ))}
-      </View>
+      </SpringPressable>
     </>
   );
 }
@@ -83,12 +77,18 @@ interface StackPagerProps {
 export function StackPager({ stack, isInteractive }: StackPagerProps) {
   const [firstWidget, secondWidget] = stack.widgets;
   return (
-    <InertView isInert={!isInteractive} style={styles.stack}>
+    <InertView isInert={!isInteractive}>
       {secondWidget ? (
         // The key resets the page when the stack gains or loses a widget.
         <PagedWidgets key={stack.widgets.length} stack={stack} />
       ) : (
-        <View style={[styles.viewport, { height: PRESET_HEIGHTS[stack.heightPreset] }]}>
+        <View
+          style={[
+            styles.viewport,
+            styles.singlePage,
+            { height: PRESET_HEIGHTS[stack.heightPreset] },
+          ]}
+        >
           {firstWidget && <WidgetPage widget={firstWidget} />}
         </View>
       )}
@@ -97,8 +97,19 @@ export function StackPager({ stack, isInteractive }: StackPagerProps) {
 }
 
 const styles = StyleSheet.create({
-  stack: { marginBottom: SPACING.md },
+  singlePage: { marginBottom: SPACING.md },
   viewport: { overflow: 'hidden', borderRadius: RADIUS.sheet },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingTop: 10 },
+  // The touch target reaches over the widget's bottom edge, which keeps the gap between stacks small.
+  dots: {
+    minWidth: 2 * MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    marginTop: -SPACING.md,
+    paddingTop: SPACING.sm,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
   dot: { width: 6, height: 6, borderRadius: RADIUS.full },
 });

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +10,13 @@ import { Icon } from '../../components/Icon';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import type { WidgetSlot } from '../../features/widgets/widgetLayout';
 import { selectWidgetStatus } from '../../features/widgets/widgetsSelectors';
-import { removeWidget } from '../../features/widgets/widgetsThunks';
+import { checkWidgetBinding, removeWidget } from '../../features/widgets/widgetsThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 
-/** The widget's own view, or a named placeholder while it is loading, missing or locked. */
+/** The widget's own view, or a named placeholder in every other status. */
 export function WidgetPage({ widget }: { widget: WidgetSlot }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -29,6 +30,7 @@ export function WidgetPage({ widget }: { widget: WidgetSlot }) {
     <View style={[styles.page, styles.placeholder, { backgroundColor: colors.card }]}>
       {status === 'loading' && <ActivityIndicator aria-hidden color={colors.accent} />}
       {status === 'missing' && <Icon icon={Unplug} size={26} color="secondaryText" />}
+      {status === 'failed' && <Icon icon={CircleAlert} size={26} color="warning" />}
       {status === 'locked' && <Icon icon={Sparkles} size={26} color="accent" />}
       <View style={styles.text}>
         <AppText variant="row" maxScale={1.3} numberOfLines={1}>
@@ -43,6 +45,13 @@ export function WidgetPage({ widget }: { widget: WidgetSlot }) {
           variant="link"
           label={t('widgets.remove')}
           onPress={() => void dispatch(removeWidget(widget))}
+        />
+      )}
+      {status === 'failed' && (
+        <Button
+          variant="link"
+          label={t('common.retry')}
+          onPress={() => void dispatch(checkWidgetBinding(widget))}
         />
       )}
       {status === 'locked' && (

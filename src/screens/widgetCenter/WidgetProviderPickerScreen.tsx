@@ -6,6 +6,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenContent';
+import { getAppName, getPackageKey } from '../../features/apps/appEntry';
+import { selectVisibleAppsByPackage } from '../../features/apps/appsSelectors';
 import { PackageIcon } from '../../features/apps/PackageIcon';
 import { ROW_ICON_SIZE } from '../../features/library/ItemIcon';
 import { addWidgetOfProvider } from '../../features/widgets/addWidgetThunks';
@@ -20,6 +22,12 @@ export function WidgetProviderPickerScreen({ stackId }: { stackId: string | null
   const dispatch = useAppDispatch();
   const { close } = useLayer();
   const providers = useAppSelector(selectVisibleProviders);
+  const appsByPackage = useAppSelector(selectVisibleAppsByPackage);
+
+  const findAppName = (provider: WidgetProvider) => {
+    const app = appsByPackage.get(getPackageKey(provider));
+    return app && getAppName(app);
+  };
 
   const chooseProvider = (provider: WidgetProvider) => {
     close();
@@ -38,6 +46,7 @@ export function WidgetProviderPickerScreen({ stackId }: { stackId: string | null
           <CardSegment index={index} count={providers.length}>
             <ListRow
               title={provider.label}
+              subtitle={findAppName(provider)}
               maxLines={1}
               leading={<PackageIcon packageRef={provider} size={ROW_ICON_SIZE} />}
               hasChevron
