@@ -42,7 +42,7 @@ export function renderScreen(route: ScreenRoute): ReactElement {
     case 'folders':
       return <FoldersScreen />;
     case 'launchCountdown':
-      return <LaunchCountdownScreen appId={route.appId} />;
+      return <LaunchCountdownScreen appId={route.appId} notificationKey={route.notificationKey} />;
     case 'licenses':
       return <LicensesScreen />;
     case 'mediaAppPicker':

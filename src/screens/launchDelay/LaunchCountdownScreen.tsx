@@ -9,12 +9,14 @@ import { ScreenScrollView } from '../../components/ScreenContent';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { SelfClosingLayer } from '../../components/SelfClosingLayer';
 import { SECOND_MS } from '../../constants/time';
-import { getAppName, type AppEntry } from '../../features/apps/appEntry';
+import { getAppName } from '../../features/apps/appEntry';
 import { selectAppEntry } from '../../features/apps/appsSelectors';
 import { launchApp } from '../../features/library/launchThunks';
 import { selectUsage } from '../../features/library/librarySelectors';
+import { sendNotificationIntent } from '../../features/notifications/notificationsThunks';
 import { selectSettings } from '../../features/settings/settingsSelectors';
 import { selectNowMs } from '../../features/system/systemSlice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useLayer } from '../../hooks/useLayer';
@@ -23,13 +25,10 @@ import { SPACING } from '../../theme/scales';
 import { roundElapsedTime } from '../../utils/elapsedTime';
 
 /** Becomes enabled when the delay has passed. The app never opens by itself. */
-function OpenButton({ app }: { app: AppEntry }) {
+function OpenButton({ delaySec, onPress }: { delaySec: number; onPress: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const [endMs] = useState(
-    () => clock.getMonotonicTime().elapsedMs + app.launchDelaySec * SECOND_MS,
-  );
+  const [endMs] = useState(() => clock.getMonotonicTime().elapsedMs + delaySec * SECOND_MS);
   const seconds = useCountdown(
     useCallback(() => endMs - clock.getMonotonicTime().elapsedMs, [clock, endMs]),
   );
@@ -39,7 +38,7 @@ function OpenButton({ app }: { app: AppEntry }) {
       variant="secondary"
       label={seconds > 0 ? t('launchDelay.openIn', { seconds }) : t('launchDelay.open')}
       isDisabled={seconds > 0}
-      onPress={() => void dispatch(launchApp(app))}
+      onPress={onPress}
     />
   );
 }
@@ -56,13 +55,28 @@ function useLastLaunchText(appId: string): string {
   return t(`launchDelay.lastOpened.${unit}`, { count });
 }
 
-export function LaunchCountdownScreen({ appId }: { appId: string }) {
+interface LaunchCountdownScreenProps {
+  appId: string;
+  /** When set, Open opens this notification of the app. */
+  notificationKey?: string;
+}
+
+export function LaunchCountdownScreen({ appId, notificationKey }: LaunchCountdownScreenProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { close } = useLayer();
   // Not the visible list: the vault opens this screen for hidden apps, and closes it when it locks.
   const app = useAppSelector((state) => selectAppEntry(state, appId));
   const lastLaunchText = useLastLaunchText(appId);
+  const question = app ? t('launchDelay.question', { name: getAppName(app) }) : null;
+  useAnnouncement(question);
   if (!app) return <SelfClosingLayer />;
+
+  const handleOpen = () => {
+    // Closed first, so that a second tap cannot launch and count the app again.
+    close();
+    void dispatch(notificationKey ? sendNotificationIntent(notificationKey) : launchApp(app));
+  };
 
   return (
     <ScreenFrame
@@ -70,7 +84,7 @@ export function LaunchCountdownScreen({ appId }: { appId: string }) {
       footer={
         <>
           <Button label={t('common.notNow')} onPress={close} />
-          <OpenButton app={app} />
+          <OpenButton delaySec={app.launchDelaySec} onPress={handleOpen} />
         </>
       }
     >
@@ -84,7 +98,7 @@ export function LaunchCountdownScreen({ appId }: { appId: string }) {
             numberOfLines={3}
             style={styles.title}
           >
-            {t('launchDelay.question', { name: getAppName(app) })}
+            {question}
           </AppText>
           <AppText color="secondaryText" align="center">
             {lastLaunchText}
