@@ -8,6 +8,7 @@ import { selectSettings } from '../settings/settingsSelectors';
 import { openShortcut } from '../shortcuts/openShortcut';
 import { recordChange } from '../storage/commitChange';
 import { showToastOnFailure } from '../toast/toastThunks';
+import { selectIsPackageHidden } from '../vault/vaultSlice';
 import type { LibraryItem } from './libraryItem';
 import { selectUsage } from './librarySelectors';
 import { usageRecorded } from './librarySlice';
@@ -38,8 +39,11 @@ const completeLaunch =
 /** Starts the app with no launch delay. Only `openItem` and the countdown screen call it. */
 export const launchApp =
   (app: AppEntry): AsyncThunk =>
-  async (dispatch, _getState, { appCatalog }) => {
-    const failureMessage = i18n.t('home.launchFailed', { name: getAppName(app) });
+  async (dispatch, getState, { appCatalog }) => {
+    // A toast outlives the vault, so it must not name a hidden app.
+    const failureMessage = selectIsPackageHidden(getState())(app)
+      ? i18n.t('vault.launchFailed')
+      : i18n.t('home.launchFailed', { name: getAppName(app) });
     if (await dispatch(showToastOnFailure(appCatalog.launchApp(app), failureMessage))) {
       await dispatch(completeLaunch(app.id));
     }
