@@ -1,4 +1,5 @@
 import type { Launcher } from '../../src/startLauncher';
+import { createBenchmarkApi, type BenchmarkApi } from '../benchmark/createBenchmarkApi';
 import type { LauncherRunner } from '../launcherRunner';
 import type { SimulatedPhone } from '../phone/createSimulatedPhone';
 import { SCENARIO_NAMES } from '../scenarios/scenarios';
@@ -6,6 +7,7 @@ import { SCENARIO_NAMES } from '../scenarios/scenarios';
 declare global {
   interface Window {
     phone: SimulatedPhone;
+    benchmark: BenchmarkApi;
     /** The launcher of the current process. */
     readonly launcher: Launcher;
     preview: {
@@ -24,6 +26,7 @@ export function exposeOnWindow(
   ready: Promise<void>,
 ): void {
   window.phone = phone;
+  window.benchmark = createBenchmarkApi(phone, runner);
   window.preview = {
     ready,
     scenarioNames: SCENARIO_NAMES,
