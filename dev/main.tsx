@@ -19,7 +19,11 @@ const runner = createLauncherRunner(phone);
 async function startPreview(): Promise<void> {
   await loadFonts();
   const container = document.getElementById('root') as HTMLElement;
-  createRoot(container).render(<Preview phone={phone} runner={runner} options={options} />);
+  // A caught error fails the end-to-end tests, except in the scenario that exists to show one.
+  const onCaughtError = options.scenario === 'home-crash' ? console.info : console.error;
+  createRoot(container, { onCaughtError }).render(
+    <Preview phone={phone} runner={runner} options={options} />,
+  );
   await prepareLauncher(phone, runner, options, snapshot !== undefined);
   if (isPersistent) keepPhoneSaved(phone);
   document.body.classList.add('is-ready');
