@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -39,6 +39,7 @@ export function ScreenScrollView({ title, subtitle, children }: ScreenScrollView
 interface ScreenListProps<Item> extends ScreenTitleProps, FlatListProps<Item> {
   /** Rendered between the title and the first item. */
   header?: ReactNode;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A screen's body as a virtualised list. */

@@ -41,7 +41,12 @@ export const DigitButton = memo(function DigitButton({
   return (
     <KeypadButton label={digit} isDisabled={isDisabled} onPress={handlePress}>
       <GradientView colors={keyColors.gradient} style={StyleSheet.absoluteFill} />
-      <AppText variant="heading" weight="Medium" maxScale={1.1} style={{ color: keyColors.text }}>
+      <AppText
+        variant="heading"
+        weight="Medium"
+        maxScale={1.1}
+        style={[styles.digit, { color: keyColors.text }]}
+      >
         {digit}
       </AppText>
       {letters ? (
@@ -49,7 +54,7 @@ export const DigitButton = memo(function DigitButton({
           variant="section"
           size={11}
           weight="Medium"
-          maxScale={1.2}
+          maxScale={1.1}
           style={[styles.letters, { color: keyColors.secondaryText }]}
         >
           {letters}
@@ -60,5 +65,6 @@ export const DigitButton = memo(function DigitButton({
 });
 
 const styles = StyleSheet.create({
+  digit: { lineHeight: 26 },
   letters: { letterSpacing: 1.4 },
 });

@@ -98,6 +98,7 @@ export const Keypad = memo(function Keypad({
             <AppText
               variant="button"
               size={17}
+              maxScale={1.2}
               color={actionKey === 'ok' ? 'onAccent' : 'secondaryText'}
             >
               {t('keypad.ok')}

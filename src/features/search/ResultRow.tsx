@@ -24,7 +24,7 @@ interface ResultRowProps {
 }
 
 export function ResultRow({ item, segments, isPinned, isFirst, handlers }: ResultRowProps) {
-  const { colors, labelSize } = useTheme();
+  const { colors, isMonochrome, labelSize } = useTheme();
   const detail = getItemDetail(item);
   const style = [styles.row, isFirst && { backgroundColor: colors.highlight }];
   const content = (
@@ -32,6 +32,8 @@ export function ResultRow({ item, segments, isPinned, isFirst, handlers }: Resul
       <ItemIcon item={item} />
       <AppText
         variant="large"
+        // With a white accent, only dimming the other letters sets the matched ones apart.
+        color={isMonochrome ? 'secondaryText' : 'text'}
         size={LABEL_FONT_SIZES[labelSize].result}
         numberOfLines={1}
         style={styles.label}
