@@ -1,5 +1,7 @@
 * {
   box-sizing: border-box;
+  /* Unhinted glyph advances, as on a phone's dense display. */
+  text-rendering: geometricPrecision;
 }
 
 body {

@@ -6,7 +6,7 @@ const TEXT_INPUT_SELECTOR = '#app :is(input, textarea)';
 const waitForFrame = () => new Promise(requestAnimationFrame);
 
 /** Polls `findValue` on each frame until it returns a truthy value. */
-export async function waitUntil<Value>(
+async function waitUntil<Value>(
   description: string,
   findValue: () => Value | false | null | undefined,
 ): Promise<Value> {

@@ -18,6 +18,7 @@ export const VARIANTS: Record<string, Variant> = {
   landscape: { size: { width: phone.height, height: phone.width }, query: {} },
   'font-2': { size: phone, query: { fontScale: '2' } },
   'small-font-2': { size: small, query: { fontScale: '2' } },
+  keyboard: { size: phone, query: { softKeyboard: '' } },
   'long-labels': { size: phone, query: { labels: 'long' } },
   'rtl-labels': { size: phone, query: { labels: 'rtl' } },
   // Each wallpaper is paired with the theme whose text it contrasts with least.

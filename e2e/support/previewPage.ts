@@ -1,6 +1,7 @@
 import type { Browser, Page } from '@playwright/test';
 import type {} from '../../dev/preview/windowApi';
 
+const READY_TIMEOUT_MS = 45_000;
 const QUIET_PERIOD_MS = 150;
 const MAX_ANIMATION_MS = 2500;
 
@@ -29,7 +30,16 @@ export async function waitForAnimations(page: Page): Promise<void> {
 }
 
 export async function waitUntilReady(page: Page): Promise<void> {
-  await page.evaluate(() => window.preview.ready);
+  // `evaluate` has no timeout of its own.
+  await page.evaluate(
+    (timeoutMs) =>
+      new Promise<void>((resolve, reject) => {
+        const error = new Error(`The preview was not ready after ${timeoutMs} ms`);
+        const timer = setTimeout(reject, timeoutMs, error);
+        void window.preview.ready.then(resolve, reject).finally(() => clearTimeout(timer));
+      }),
+    READY_TIMEOUT_MS,
+  );
   await waitForAnimations(page);
 }
 
@@ -42,7 +52,7 @@ export async function openPreview(page: Page, query: PreviewQuery = {}): Promise
 /** Returns a list that receives every later console error and uncaught exception of `page`. */
 export function collectErrors(page: Page): string[] {
   const errors: string[] = [];
-  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('pageerror', (error) => errors.push(error.stack || error.message));
   page.on('console', (message) => {
     if (message.type() === 'error') errors.push(message.text());
   });

@@ -102,7 +102,7 @@ const OTHER_APPS: AppDefinition[] = [
   { name: 'Yoga', glyph: 'PersonStanding', color: PURPLE },
 ];
 
-/** No app matches 4-7-2. Only Phone and Photos match 7-4-6, and only Video matches 8-4-3. */
+/** No app matches 4-7-2. Only Phone and Photos match 7-4-6, and only Photos matches 7-4-6-8. */
 export const SAMPLE_APPS: readonly AppDefinition[] = [
   ...SYSTEM_APPS.map((app) => ({ ...app, isSystemApp: true })),
   ...CHAT_APPS,

@@ -70,14 +70,14 @@
 }
 
 .wallpaper-dark {
-  background: linear-gradient(170deg, #14505f, #0d3440 35%, #082029 70%, #05151b);
+  background: linear-gradient(170deg, #1f788f, #145163 35%, #0c3340 70%, #071e27);
 }
 
 .wallpaper-dark::after {
   background: #04090c;
   box-shadow:
-    -5px -5px 14px 2px rgb(150 240 215 / 55%),
-    -14px -14px 70px 16px rgb(50 190 170 / 32%);
+    -5px -5px 14px 2px rgb(150 240 215 / 80%),
+    -14px -14px 70px 16px rgb(50 190 170 / 48%);
 }
 
 .wallpaper-light {
