@@ -1,4 +1,5 @@
 import { setUpLivedIn } from '../../dev/scenarios/baseStates';
+import { SAMPLE_PASSKEY } from '../../dev/scenarios/samplePasskey';
 import { createFolder } from '../../src/features/folders/foldersThunks';
 import { launchApp } from '../../src/features/library/launchThunks';
 import { selectIsOnboarding } from '../../src/features/onboarding/onboardingSlice';
@@ -14,7 +15,7 @@ async function startWithHiddenDiary() {
   const app = await startHeadlessLauncher();
   await app.perform(async () => {
     await setUpLivedIn(app);
-    await app.dispatch(setPasskey('2468'));
+    await app.dispatch(setPasskey(SAMPLE_PASSKEY));
     await app.dispatch(hidePackage(app.getAppEntry('Diary')));
     app.dispatch(settingsChanged({ theme: 'light' }));
   });

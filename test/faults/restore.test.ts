@@ -1,4 +1,5 @@
 import { setUpLivedIn } from '../../dev/scenarios/baseStates';
+import { SAMPLE_PASSKEY } from '../../dev/scenarios/samplePasskey';
 import { selectBackupStage } from '../../src/features/backup/backupSlice';
 import { applyBackup } from '../../src/features/backup/restoreThunks';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
@@ -17,7 +18,7 @@ async function prepareRestore() {
   const app = await startHeadlessLauncher();
   await app.perform(async () => {
     await setUpLivedIn(app);
-    await app.dispatch(setPasskey('2468'));
+    await app.dispatch(setPasskey(SAMPLE_PASSKEY));
     await app.dispatch(hidePackage(app.getAppEntry('Dating')));
     await openBackupText(app, readFixture('backup-v1.json'));
   });

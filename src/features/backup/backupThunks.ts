@@ -17,10 +17,10 @@ import { planRestore } from './planRestore';
 /** The user must be authorised: see `requestBackupOperation`. */
 export const exportBackup =
   (): AsyncThunk =>
-  async (dispatch, getState, { appVersion, clock, documents }) => {
+  async (dispatch, getState, { clock, documents, getAppVersion }) => {
     dispatch(stageEntered({ name: 'exporting' }));
     try {
-      const text = serializeBackup(createBackup(getState(), appVersion, clock.getNowMs()));
+      const text = serializeBackup(createBackup(getState(), getAppVersion(), clock.getNowMs()));
       const fileName = `ninekey-backup-${selectToday(getState())}.json`;
       if (await documents.saveJsonDocument(fileName, text)) {
         dispatch(toastShown({ message: i18n.t('backup.exported') }));

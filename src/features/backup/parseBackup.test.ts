@@ -47,6 +47,7 @@ test.each([
 });
 
 test.each([
+  ['formatVersion', '1'],
   ['shortcuts', undefined],
   ['shortcuts[0].target', '12'],
   ['shortcuts[0].id', '__proto__'],

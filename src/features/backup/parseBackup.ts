@@ -76,9 +76,11 @@ export function parseBackup(text: string): ParsedBackup {
   const json = parseJson(jsonText);
   if (json === undefined) return { problem: { reason: 'notJson' } };
 
-  const header = z.object({ formatVersion: z.int().positive() }).safeParse(json).data;
-  if (!header) return { problem: { reason: 'notBackup' } };
-  if (header.formatVersion > FORMAT_VERSION) return { problem: { reason: 'newerVersion' } };
+  const formatVersion = z.looseObject({}).safeParse(json).data?.formatVersion;
+  if (formatVersion === undefined) return { problem: { reason: 'notBackup' } };
+  if (typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION) {
+    return { problem: { reason: 'newerVersion' } };
+  }
 
   const { data: backup, error } = backupSchema.safeParse(json);
   if (error) {

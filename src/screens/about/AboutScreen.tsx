@@ -18,7 +18,7 @@ const PRIVACY_TOPICS = ['data', 'notifications', 'network'] as const;
 
 export function AboutScreen() {
   const { t } = useTranslation();
-  const { appVersion } = useServices();
+  const { getAppVersion } = useServices();
   const openRoute = useOpenRoute();
 
   return (
@@ -30,7 +30,7 @@ export function AboutScreen() {
             {t('common.appName')}
           </AppText>
           <AppText color="secondaryText" align="center">
-            {t('about.version', { version: appVersion })}
+            {t('about.version', { version: getAppVersion() })}
           </AppText>
         </View>
         <SectionHeader title={t('about.privacy.title')} />
