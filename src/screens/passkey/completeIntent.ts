@@ -2,7 +2,7 @@ import { exportBackup, pickBackup } from '../../features/backup/backupThunks';
 import { applyBackupWithNewPasskey } from '../../features/backup/restoreThunks';
 import {
   routeClosed,
-  routeOpened,
+  routeReplaced,
   selectIsRouteOpen,
 } from '../../features/navigation/navigationSlice';
 import type { PasskeyIntent } from '../../features/navigation/routes';
@@ -19,12 +19,16 @@ export const completeIntent =
     // The user may have pressed Back or Home while the hash was being computed. The app to hide is
     // hidden even then, since the user has no reason to look for it again.
     if (intent.type !== 'hideApp' && !selectIsRouteOpen(getState(), 'passkey')) return;
-    dispatch(routeClosed('passkey'));
 
+    if (intent.type === 'openVault') {
+      dispatch(routeClosed('resetVault'));
+      // One action, so that FLAG_SECURE is not cleared between the two screens.
+      dispatch(routeReplaced({ name: 'vault' }));
+      return;
+    }
+
+    dispatch(routeClosed('passkey'));
     switch (intent.type) {
-      case 'openVault':
-        dispatch(routeOpened({ name: 'vault' }));
-        return;
       case 'changePasskey':
         dispatch(toastShown({ message: i18n.t('vault.passkeyChanged') }));
         return;
