@@ -1,3 +1,4 @@
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { CheckCircle } from '../../components/CheckCircle';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenContent';
 import { TextField } from '../../components/TextField';
@@ -25,20 +27,28 @@ interface AppPickerProps {
   onChange: (app: AppEntry, isChecked: boolean) => void;
 }
 
-/** A screen of apps with checkboxes and a name filter. */
-export function AppPicker({ title, apps, isChecked, getSubtitle, onChange }: AppPickerProps) {
-  const { t } = useTranslation();
-  const { close } = useLayer();
-  const [query, setQuery] = useState('');
+/** The apps whose name contains `query`, those that start with it first. */
+function useMatchingApps(apps: readonly AppEntry[], query: string): readonly AppEntry[] {
   const queryKey = getSortKey(query);
   const isFiltered = queryKey !== '';
   const sortKeys = useMemo(
     () => (isFiltered ? apps.map((app) => getSortKey(getAppName(app))) : []),
     [apps, isFiltered],
   );
-  const matchingApps = isFiltered
-    ? apps.filter((_app, index) => sortKeys[index]?.includes(queryKey))
-    : apps;
+  if (!isFiltered) return apps;
+  const matchIndexes = sortKeys.map((sortKey) => sortKey.indexOf(queryKey));
+  return [
+    ...apps.filter((_app, index) => matchIndexes[index] === 0),
+    ...apps.filter((_app, index) => (matchIndexes[index] ?? -1) > 0),
+  ];
+}
+
+/** A screen of apps with checkboxes and a name filter. */
+export function AppPicker({ title, apps, isChecked, getSubtitle, onChange }: AppPickerProps) {
+  const { t } = useTranslation();
+  const { close } = useLayer();
+  const [query, setQuery] = useState('');
+  const matchingApps = useMatchingApps(apps, query);
 
   return (
     <Screen footer={<Button label={t('common.done')} onPress={close} />}>
@@ -50,6 +60,7 @@ export function AppPicker({ title, apps, isChecked, getSubtitle, onChange }: App
               label={t('appPicker.filter')}
               value={query}
               autoCorrect={false}
+              trailing={<Icon icon={Search} size={20} color="secondaryText" />}
               onChangeText={setQuery}
             />
           </View>

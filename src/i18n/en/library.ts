@@ -17,7 +17,7 @@ export const library = {
     appRemoved: 'Removed from the folder',
   },
   shortcuts: {
-    empty: 'Call someone, open a chat or visit a site from the keypad.',
+    empty: 'Call, chat or open a site from the keypad.',
     new: 'New shortcut',
     edit: 'Edit shortcut',
     save: 'Save shortcut',

@@ -28,15 +28,16 @@ export function FolderChooserSheet({ appId }: { appId: string }) {
   const folders = useAppSelector(selectFolders);
   if (!app) return <SelfClosingLayer />;
 
+  const title = t(app.folderId === null ? 'itemActions.addToFolder' : 'itemActions.changeFolder');
   const chooseFolder = async (folderId: string | null) => {
     if (await dispatch(moveAppToFolder(appId, folderId))) close();
   };
 
   return (
     <BottomSheet
-      label={t('itemActions.addToFolder')}
+      label={title}
       hasOwnScrolling
-      header={<SheetHeader title={t('itemActions.addToFolder')} subtitle={getAppName(app)} />}
+      header={<SheetHeader title={title} subtitle={getAppName(app)} />}
     >
       <FlatList
         data={folders}
