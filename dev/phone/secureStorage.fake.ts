@@ -3,6 +3,7 @@ import type {
   BiometricPrompt,
   SecureStorage,
 } from '../../src/services/SecureStorage';
+import { ServiceError } from '../../src/services/ServiceError';
 import type { Disk } from './disk';
 import { createFakeKeyValueStorage } from './keyValueStorage.fake';
 import type { PhoneContext } from './PhoneContext';
@@ -17,12 +18,29 @@ interface BiometryState {
   sentinel: { isProtected: boolean } | null;
 }
 
-export function createFakeSecureStorage(context: PhoneContext, disk: Disk, dialogs: SystemDialogs) {
+interface Keyguard {
+  isLocked: () => boolean;
+  hasScreenLock: () => boolean;
+}
+
+/** The keystore is that of Android 12 to 14: its keys need a screen lock, and the phone unlocked. */
+export function createFakeSecureStorage(
+  context: PhoneContext,
+  disk: Disk,
+  dialogs: SystemDialogs,
+  keyguard: Keyguard,
+) {
   const values = createFakeKeyValueStorage(context, disk, 'secureStorage');
   const state = context.createState<BiometryState>('biometry', {
     mode: 'enrolled',
     sentinel: null,
   });
+
+  function assertKeyUsable(): void {
+    if (keyguard.isLocked() || !keyguard.hasScreenLock()) {
+      throw new ServiceError('UNKNOWN', 'The key requires an unlocked phone with a screen lock');
+    }
+  }
 
   async function authenticate(
     prompt: BiometricPrompt,
@@ -46,6 +64,19 @@ export function createFakeSecureStorage(context: PhoneContext, disk: Disk, dialo
 
   const service: SecureStorage = {
     ...values.service,
+
+    async getItem(key) {
+      const value = await values.service.getItem(key);
+      // A missing item needs no decryption.
+      if (value !== null) assertKeyUsable();
+      return value;
+    },
+
+    async setItem(key, value) {
+      assertKeyUsable();
+      await values.service.setItem(key, value);
+    },
+
     isBiometryAvailable: async () => state.mode !== 'unavailable',
 
     async writeBiometricSentinel(prompt) {
