@@ -98,7 +98,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions = {}) {
 
   function bindServices({ bindAsyncService, bindSyncService }: LauncherProcess): Services {
     return {
-      appVersion: version,
+      getAppVersion: () => version,
       appCatalog: bindAsyncService('appCatalog', appCatalog.service),
       appearance: bindSyncService(appearance.service),
       billing: bindAsyncService('billing', billing.service),

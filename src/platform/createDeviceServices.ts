@@ -30,9 +30,6 @@ import { widgetHost } from './widgetHost';
  */
 export function createDeviceServices(): Services {
   return {
-    get appVersion() {
-      return getVersion();
-    },
     appCatalog,
     appearance: systemAppearance,
     billing: createBilling(() => NativePlayBilling),
@@ -42,6 +39,7 @@ export function createDeviceServices(): Services {
     databaseFile: createDatabaseFile(),
     datePicker,
     documents,
+    getAppVersion: () => getVersion(),
     haptics,
     keyValueStorage,
     launcherWindow,

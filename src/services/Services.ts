@@ -23,7 +23,6 @@ import type { WidgetHost } from './WidgetHost';
 
 /** Everything outside the JavaScript runtime. The entry point provides the implementations. */
 export interface Services {
-  appVersion: string;
   appCatalog: AppCatalog;
   appearance: SystemAppearance;
   billing: Billing;
@@ -33,6 +32,7 @@ export interface Services {
   databaseFile: DatabaseFile;
   datePicker: DatePicker;
   documents: Documents;
+  getAppVersion: () => string;
   haptics: Haptics;
   keyValueStorage: KeyValueStorage;
   launcherWindow: LauncherWindow;
