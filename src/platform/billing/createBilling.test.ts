@@ -42,7 +42,7 @@ function setUpBilling(listedPurchases: PlayPurchase[] = []) {
       purchases: [] as PlayPurchase[],
     })),
     acknowledgePurchase: jest.fn(async (): Promise<number> => OK),
-    onPurchasesUpdated: () => ({ remove: () => undefined }) as EventSubscription,
+    onPurchasesUpdated: jest.fn((_listener: () => void) => ({}) as EventSubscription),
   } satisfies PlayStore;
   return { billing: createBilling(() => store), store };
 }
@@ -171,9 +171,24 @@ describe('purchase', () => {
   );
 });
 
-test('subscribing sends no request to the store', () => {
-  const { billing, store } = setUpBilling();
-  billing.subscribe(() => undefined);
-  expect(store.queryPurchases).not.toHaveBeenCalled();
-  expect(store.queryOffers).not.toHaveBeenCalled();
+describe('subscribe', () => {
+  test('does not load the native module', () => {
+    const loadStore = jest.fn(() => setUpBilling().store);
+    createBilling(loadStore).subscribe(() => undefined);
+    expect(loadStore).not.toHaveBeenCalled();
+  });
+
+  test('notifies the current listeners of an update that follows a request', async () => {
+    const { billing, store } = setUpBilling();
+    const [listener, removedListener] = [jest.fn(), jest.fn()];
+    billing.subscribe(listener);
+    billing.subscribe(removedListener)();
+
+    await billing.getProducts();
+    await billing.restore();
+    store.onPurchasesUpdated.mock.calls.forEach(([emitUpdate]) => emitUpdate());
+
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(removedListener).not.toHaveBeenCalled();
+  });
 });

@@ -8,7 +8,6 @@ import {
 } from '../../services/Billing';
 import type { PlayOffer, PlayProductType, PlayPurchase, Spec } from '../../specs/NativePlayBilling';
 import { callNative } from '../callNative';
-import { toUnsubscribe } from '../toUnsubscribe';
 import { createUnavailableError, isTransientFailure, RESPONSE_CODES } from './responseCodes';
 
 export type PlayStore = Omit<Spec, 'getConstants'>;
@@ -116,7 +115,19 @@ async function purchaseProduct(store: PlayStore, productId: ProductId): Promise<
   return isListed ? { status: 'completed', entitlement } : { status: 'refused' };
 }
 
-export function createBilling(getStore: () => PlayStore): Billing {
+/** `loadStore` is called at the first request. Play reports no purchase before then. */
+export function createBilling(loadStore: () => PlayStore): Billing {
+  const listeners = new Set<() => void>();
+  let loadedStore: PlayStore | undefined;
+
+  const getStore = () => {
+    if (!loadedStore) {
+      loadedStore = loadStore();
+      loadedStore.onPurchasesUpdated(() => listeners.forEach((listener) => listener()));
+    }
+    return loadedStore;
+  };
+
   const readCurrentEntitlement = () => callNative(() => readEntitlement(getStore()));
   return {
     getProducts: () => callNative(() => listProducts(getStore())),
@@ -124,6 +135,9 @@ export function createBilling(getStore: () => PlayStore): Billing {
     // Play has no restore call: the purchase list of the signed-in account is the restored state.
     restore: readCurrentEntitlement,
     currentEntitlement: readCurrentEntitlement,
-    subscribe: (listener) => toUnsubscribe(getStore().onPurchasesUpdated(() => listener())),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   };
 }

@@ -6,6 +6,7 @@ import { createTimerScheduler, type TimerScheduler } from './createTimerSchedule
 import { notifeeNotifier, registerNotifeeHandlers } from './notifeeNotifier';
 
 let loadedScheduler: TimerScheduler | undefined;
+let firstIdlePeriod: Promise<unknown> | undefined;
 
 /** The first call evaluates notifee and registers its foreground service and event handlers. */
 function loadScheduler(): TimerScheduler {
@@ -31,7 +32,17 @@ export function registerTimerTasks(): void {
   }
 }
 
+/**
+ * The first schedule is set while Home is about to render, so notifee loads once that work is done.
+ * Unlike a timer, an idle callback also runs while the activity is paused.
+ */
+function runWithScheduler(operation: (scheduler: TimerScheduler) => Promise<void>): Promise<void> {
+  const idlePeriod = (firstIdlePeriod ??= new Promise((resolve) => requestIdleCallback(resolve)));
+  return callNative(() => idlePeriod.then(() => operation(loadScheduler())));
+}
+
 export const timerAlerts: TimerAlerts = {
-  replaceSchedule: (schedule) => callNative(() => loadScheduler().replaceSchedule(schedule)),
-  clearSchedule: () => callNative(() => loadScheduler().clearSchedule()),
+  replaceSchedule: (schedule) =>
+    runWithScheduler((scheduler) => scheduler.replaceSchedule(schedule)),
+  clearSchedule: () => runWithScheduler((scheduler) => scheduler.clearSchedule()),
 };
