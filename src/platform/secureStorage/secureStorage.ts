@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   deleteItem,
   getItem,
@@ -14,9 +15,16 @@ const VALUE_OPTIONS = { service: 'ninekey.values', accessControl: 'none' } as co
 const SENTINEL_OPTIONS = { service: 'ninekey.biometrics', accessControl: 'biometryAny' } as const;
 const SENTINEL_KEY = 'sentinel';
 const SENTINEL_VALUE = 'ninekey';
+/** On Android 10 the library initialises the cipher before it prompts, which its own key refuses. */
+const API_LEVEL_WITHOUT_BIOMETRY = 29;
 
 function createPromptOptions({ title, cancelLabel }: BiometricPrompt) {
   return { ...SENTINEL_OPTIONS, authenticationPrompt: { title, cancel: cancelLabel } };
+}
+
+async function isBiometryAvailable(): Promise<boolean> {
+  if (Platform.Version === API_LEVEL_WITHOUT_BIOMETRY) return false;
+  return (await getSupportedSecurityLevels()).biometry;
 }
 
 async function removeSentinel(): Promise<void> {
@@ -47,8 +55,7 @@ export function createSecureStorage(): SecureStorage {
       enqueue(async () => {
         await deleteItem(key, VALUE_OPTIONS);
       }),
-    isBiometryAvailable: () =>
-      callNative(async () => (await getSupportedSecurityLevels()).biometry),
+    isBiometryAvailable: () => callNative(isBiometryAvailable),
     writeBiometricSentinel: (prompt) =>
       callNative(() => resolveBiometricAccess(() => writeSentinel(prompt))),
     readBiometricSentinel: (prompt) =>
