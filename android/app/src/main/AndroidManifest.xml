@@ -52,6 +52,7 @@
     </intent>
   </queries>
 
+  <!-- The strings are English and a keypad is never mirrored, so supportsRtl is false. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -59,7 +60,7 @@
     android:fullBackupContent="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/Theme.Ninekey">
 
     <activity
