@@ -6,6 +6,7 @@ import { Preview } from './preview/Preview';
 import { prepareLauncher } from './preview/prepareLauncher';
 import { parseQueryOptions } from './preview/queryOptions';
 import { keepPhoneSaved, loadSavedPhone } from './preview/savedPhone';
+import { suppressStrayClicks } from './preview/suppressStrayClicks';
 import { exposeOnWindow } from './preview/windowApi';
 import './preview/preview.css';
 
@@ -29,6 +30,7 @@ async function startPreview(): Promise<void> {
   document.body.classList.add('is-ready');
 }
 
+suppressStrayClicks();
 const ready = startPreview();
 exposeOnWindow(phone, runner, ready);
 ready.catch((error: unknown) => {

@@ -57,6 +57,16 @@ export async function createTouchscreen(page: Page) {
     longPress: async (target: TouchTarget) =>
       pressPoint(await findPoint(target), LONG_PRESS_DURATION_MS),
 
+    /** Puts one finger on each target in turn, and lifts none. */
+    async holdFingers(targets: TouchTarget[]): Promise<void> {
+      const points = [];
+      for (const target of targets)
+        points.push({ ...(await findPoint(target)), id: points.length });
+      for (let count = 1; count <= points.length; count++) {
+        await dispatchTouch('touchStart', points.slice(0, count));
+      }
+    },
+
     async doubleTap(target: TouchTarget): Promise<void> {
       const point = await findPoint(target);
       await pressPoint(point);

@@ -1,0 +1,45 @@
+import { expect, test } from './fixtures';
+
+test.beforeEach(({ openScenario }) => openScenario('home-fresh'));
+
+test('a key registers on touch-down', async ({ page, touch }) => {
+  await touch.holdFingers([page.getByRole('button', { name: '2', exact: true })]);
+
+  await expect(page.getByTestId('typed-digits')).toHaveText('2');
+});
+
+test('a key pressed before the previous one is released is not lost', async ({ page, touch }) => {
+  await touch.holdFingers(
+    ['6', '2', '7'].map((name) => page.getByRole('button', { name, exact: true })),
+  );
+
+  await expect(page.getByTestId('typed-digits')).toHaveText('6-2-7');
+});
+
+test('the Menu key opens the menu, and a drag down closes it', async ({ page, touch }) => {
+  await touch.tap(page.getByRole('button', { name: 'Menu' }));
+
+  await touch.swipe(page.getByRole('button', { name: 'Focus timer' }), 'down');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Start timer' })).toHaveCount(0);
+});
+
+test('a long press on empty space opens the menu', async ({ page, touch }) => {
+  await touch.longPress({ x: 40, y: 400 });
+
+  await touch.tap(page.getByRole('button', { name: 'All apps' }));
+
+  await expect(page.getByRole('heading', { name: 'All apps' })).toBeVisible();
+});
+
+test('an app is pinned by touch, and opens from its slot', async ({ page, touch }) => {
+  await touch.tapDigits('627');
+  await touch.longPress(page.getByRole('button', { name: 'Maps' }));
+  await touch.tap(page.getByRole('button', { name: 'Pin to slot 2' }));
+  await touch.tap(page.getByRole('button', { name: 'Go Home' }));
+
+  await touch.tap(page.getByRole('button', { name: 'Maps' }));
+
+  await expect(page.getByRole('heading', { name: 'Maps is open' })).toBeVisible();
+});
