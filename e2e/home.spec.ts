@@ -37,7 +37,7 @@ test('an app is pinned by touch, and opens from its slot', async ({ page, touch 
   await touch.tapDigits('627');
   await touch.longPress(page.getByRole('button', { name: 'Maps' }));
   await touch.tap(page.getByRole('button', { name: 'Pin to slot 2' }));
-  await touch.tap(page.getByRole('button', { name: 'Go Home' }));
+  await page.keyboard.press('Home');
 
   await touch.tap(page.getByRole('button', { name: 'Maps' }));
 
