@@ -1,6 +1,7 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export interface Spec extends TurboModule {
+  getApiLevel(): number;
   createUuid(): string;
   createSalt(): Promise<string>;
   derivePasskeyHash(passkey: string, saltHex: string, iterationCount: number): Promise<string>;

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import {
   deleteItem,
   getItem,
@@ -6,6 +5,7 @@ import {
   setItem,
 } from 'react-native-sensitive-info';
 import type { BiometricPrompt, SecureStorage } from '../../services/SecureStorage';
+import { NativeDeviceSecurity } from '../../specs/NativeDeviceSecurity';
 import { callNative } from '../callNative';
 import { createNativeCallQueue } from '../nativeCallQueue';
 import { resolveBiometricAccess } from './biometricAccess';
@@ -23,7 +23,7 @@ function createPromptOptions({ title, cancelLabel }: BiometricPrompt) {
 }
 
 async function isBiometryAvailable(): Promise<boolean> {
-  if (Platform.Version === API_LEVEL_WITHOUT_BIOMETRY) return false;
+  if (NativeDeviceSecurity.getApiLevel() === API_LEVEL_WITHOUT_BIOMETRY) return false;
   return (await getSupportedSecurityLevels()).biometry;
 }
 
