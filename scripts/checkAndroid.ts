@@ -3,12 +3,14 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { checkManifest } from './android/checkManifest';
 import { checkNativeModules } from './android/checkNativeModules';
 import { checkReleaseBundle } from './android/checkReleaseBundle';
+import { checkStartup } from './android/checkStartup';
 import { OUTPUT_DIRECTORY, type CheckResult } from './android/project';
 
 const CHECKS: Record<string, () => CheckResult> = {
   'Manifest and resources': checkManifest,
   'Codegen and Kotlin': checkNativeModules,
   'Release bundle': checkReleaseBundle,
+  Startup: checkStartup,
 };
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
