@@ -3,12 +3,19 @@
  * itself opened. Android delivers a touch only to the view on which it began.
  */
 export function suppressStrayClicks(): void {
+  let pressedControl: Element | null = null;
+  const findControl = ({ target }: Event) =>
+    target instanceof Element ? target.closest('#app :is(button, [role], input)') : null;
+
+  document.addEventListener('pointerdown', (event) => (pressedControl = findControl(event)), true);
   document.addEventListener(
-    'touchend',
+    'click',
     (event) => {
-      const isTargetCovered = event.target instanceof Element && event.target.closest('[inert]');
-      if (isTargetCovered && event.cancelable) event.preventDefault();
+      const clickedControl = findControl(event);
+      if (event.pointerType === 'touch' && clickedControl && clickedControl !== pressedControl) {
+        event.stopPropagation();
+      }
     },
-    { capture: true, passive: false },
+    true,
   );
 }

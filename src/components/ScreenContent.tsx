@@ -24,12 +24,17 @@ function ScreenTitle({ title, subtitle }: ScreenTitleProps) {
 
 interface ScreenScrollViewProps extends Partial<ScreenTitleProps> {
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** A screen's body. The title scrolls with it, which leaves room on a short window. */
-export function ScreenScrollView({ title, subtitle, children }: ScreenScrollViewProps) {
+export function ScreenScrollView({ title, subtitle, children, ref }: ScreenScrollViewProps) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {title ? <ScreenTitle title={title} subtitle={subtitle} /> : null}
       {children}
     </ScrollView>
