@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
-import { fillInput, getTexts, LYRICS_SERVER_URL, playMusic } from './support/glance';
+import { fillInput, pressControl } from './support/forms';
+import { getTexts, LYRICS_SERVER_URL, playMusic } from './support/glance';
 
 const FIRST_LINE = 'First line of the song';
 const PLAYER_TEXTS = /Slow Morning|Harbour Lights| line/;
@@ -86,7 +87,7 @@ describe('media filter', () => {
     await playMusic(app);
     await app.openRoute({ name: 'mediaFilter' });
 
-    await app.perform(() => fireEvent.press(screen.getByRole('switch', { name: 'Music' })));
+    await pressControl(app, 'switch', 'Music');
     await app.pressHome();
 
     expect(getTexts(PLAYER_TEXTS)).toEqual([]);

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/constants/time';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { renderLauncher } from '../renderLauncher';
-import { getTexts, hideApp, performAction, postNotifications } from './support/glance';
+import { getTexts, performAction, postNotifications } from './support/glance';
+import { arrangeHiddenApp } from './support/vault';
 
 async function renderWithMail() {
   const app = await renderLauncher();
@@ -25,7 +26,7 @@ describe('chip', () => {
 
   test("a hidden app's notification changes no count and has no row", async () => {
     const { app } = await renderWithMail();
-    await hideApp(app, 'Dating');
+    await arrangeHiddenApp(app, 'Dating');
 
     await postNotifications(app, 'Dating', { title: 'New match' });
 
@@ -86,6 +87,20 @@ describe('Notification Center', () => {
     expect(app.phone.window.getOpenedApp()).toMatchObject({ label: 'Mail', target: 'Tickets' });
   });
 
+  test("the app's launch delay comes before the notification opens", async () => {
+    const { app } = await renderWithMail();
+    const appId = app.getAppEntry('Mail').id;
+    await app.perform(() => app.dispatch(updateAppPreferences(appId, { launchDelaySec: 5 })));
+    await app.pressButton('1 notification');
+
+    await app.pressButton(/Tickets/);
+    await app.advanceTime(5000);
+    expect(app.phone.window.getOpenedApp()).toBeNull();
+
+    await app.pressButton(/^Open/);
+    expect(app.phone.window.getOpenedApp()).toMatchObject({ label: 'Mail', target: 'Tickets' });
+  });
+
   test('a notification that cannot be opened says so', async () => {
     const app = await renderLauncher();
     await postNotifications(app, 'Clock', { title: 'Alarm set', hasContentIntent: false });
@@ -118,7 +133,7 @@ describe('Notification Center', () => {
 
   test('Clear all dismisses only the visible rows', async () => {
     const { app, getPhoneTitles } = await renderWithMail();
-    await hideApp(app, 'Dating');
+    await arrangeHiddenApp(app, 'Dating');
     await postNotifications(app, 'Dating', { title: 'New match' });
     await app.perform(() => app.phone.media.startPlayback('Music'));
     await app.openRoute({ name: 'notificationCenter' });

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { SessionUpdate } from '../../dev/phone/mediaSessions.fake';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
-import { getTexts, hideApp, playMusic } from './support/glance';
+import { getTexts, playMusic } from './support/glance';
+import { arrangeHiddenApp } from './support/vault';
 
 const FIRST_LINE = 'First line of the song';
 const SECOND_LINE = 'Second line, a little higher';
@@ -90,7 +91,7 @@ describe('player', () => {
 
   test("a hidden app's music shows nowhere, and is not looked up", async () => {
     const app = await renderLauncher();
-    await hideApp(app, 'Music');
+    await arrangeHiddenApp(app, 'Music');
 
     await playMusic(app);
 

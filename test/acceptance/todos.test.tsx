@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { renderLauncher, type RenderLauncherOptions } from '../renderLauncher';
-import { fillInput, getTexts, performAction, postNotifications } from './support/glance';
+import { fillInput, pressControl } from './support/forms';
+import { getTexts, performAction, postNotifications } from './support/glance';
 
 const INPUT_LABEL = 'Add a to-do';
 
@@ -23,8 +24,7 @@ async function renderGlance(options?: RenderLauncherOptions) {
       if (dueDate) await pickDate(dueDate);
       await app.pressButton('Add');
     },
-    toggleTodo: (name: string) =>
-      app.perform(() => fireEvent.press(screen.getByRole('checkbox', { name }))),
+    toggleTodo: (name: string) => pressControl(app, 'checkbox', name),
     restartGlance: async () => {
       await app.restartProcess();
       await app.openRoute({ name: 'quickGlance' });

@@ -20,7 +20,7 @@ export const notificationsSlice = createSlice({
     }),
     listenerEventsReceived(state, { payload: events }: PayloadAction<NotificationEvent[]>) {
       // Reading the draft would create a proxy for each notification.
-      const { notifications } = original(state)!;
+      const { notifications } = original(state);
       const byKey = new Map(notifications.map((notification) => [notification.key, notification]));
       for (const event of events) {
         if (event.type === 'posted') byKey.set(event.notification.key, event.notification);

@@ -2,10 +2,12 @@ import { i18n } from '../../i18n/i18n';
 import type { PostedNotification } from '../../services/NotificationListener';
 import type { AsyncThunk } from '../../store/types';
 import { logError, runDetached } from '../../utils/logError';
+import { routeOpened } from '../navigation/navigationSlice';
 import { showToastOnFailure } from '../toast/toastThunks';
 import { getDismissalKeys } from './notificationRules';
 import {
   selectActiveNotifications,
+  selectPostingApp,
   selectShouldFollowListener,
   selectVisibleNotifications,
 } from './notificationsSelectors';
@@ -40,7 +42,18 @@ export const sendNotificationIntent =
     await dispatch(showToastOnFailure(opening, i18n.t('notifications.openFailed')));
   };
 
-export const openNotification = ({ key }: PostedNotification) => sendNotificationIntent(key);
+/** The launch delay of the posting app applies. */
+export const openNotification =
+  (notification: PostedNotification): AsyncThunk =>
+  async (dispatch, getState) => {
+    const notificationKey = notification.key;
+    const app = selectPostingApp(getState(), notification);
+    if (app && app.launchDelaySec > 0) {
+      dispatch(routeOpened({ name: 'launchCountdown', appId: app.id, notificationKey }));
+    } else {
+      await dispatch(sendNotificationIntent(notificationKey));
+    }
+  };
 
 export const dismissNotifications =
   (notifications: readonly PostedNotification[]): AsyncThunk =>

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { NotificationOptions } from '../../../dev/phone/notificationListener.fake';
 import { mediaAppToggled, settingsChanged } from '../../../src/features/settings/settingsSlice';
-import { hidePackage } from '../../../src/features/vault/hiddenKeysThunks';
 import type { RenderedLauncher } from '../../renderLauncher';
 
 export const NOTIFICATION_BATCH_INTERVAL_MS = 100;
@@ -26,10 +25,6 @@ export function postNotifications(
   );
 }
 
-export function hideApp(app: RenderedLauncher, appName: string): Promise<void> {
-  return app.perform(() => app.dispatch(hidePackage(app.getAppEntry(appName))));
-}
-
 /** Allows the Music app, sets the lyrics server, and plays the first sample track at its first line. */
 export function playMusic(app: RenderedLauncher, lyricsServerUrl = LYRICS_SERVER_URL) {
   const { packageName } = app.getAppEntry('Music');
@@ -45,10 +40,6 @@ export function performAction(app: RenderedLauncher, element: Element, actionNam
   return app.perform(() =>
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
   );
-}
-
-export function fillInput(app: RenderedLauncher, label: string, text: string): Promise<void> {
-  return app.perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 /** The content of each visible text that matches `pattern`, from top to bottom. */
