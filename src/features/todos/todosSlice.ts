@@ -14,9 +14,9 @@ export const todosSlice = createSlice({
   initialState,
   reducers: {
     // Reading the draft would create a proxy for each to-do.
-    todoSaved: (state, { payload }: PayloadAction<Todo>) => upsertById(original(state)!, payload),
+    todoSaved: (state, { payload }: PayloadAction<Todo>) => upsertById(original(state), payload),
     todoDeleted: (state, { payload }: PayloadAction<string>) =>
-      original(state)!.filter(({ id }) => id !== payload),
+      original(state).filter(({ id }) => id !== payload),
   },
   extraReducers: (builder) =>
     builder.addCase(databaseLoaded, (_state, { payload }) => payload.todos),

@@ -22,6 +22,7 @@ import { RecentNotifications } from './RecentNotifications';
 import { TodoComposer } from './TodoComposer';
 import { TodoRow } from './TodoRow';
 import { useGlanceHeading } from './useGlanceHeading';
+import { useScrollToNewTodo } from './useScrollToNewTodo';
 
 function TodayHeader() {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export function QuickGlanceScreen() {
       ),
     [groups],
   );
+  const scrollProps = useScrollToNewTodo(rows);
   const dragOffset = useSharedValue(0);
   const drag = useDragToClose(dragOffset);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -83,6 +85,7 @@ export function QuickGlanceScreen() {
         </GestureDetector>
         <ScreenList
           {...heading}
+          {...scrollProps}
           header={
             <>
               {!isComposing && <RecentNotifications />}
