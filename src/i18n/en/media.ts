@@ -20,7 +20,7 @@ export const media = {
       title: 'Media filter',
       subtitle: 'Choose which apps may show the player and lyrics on Home.',
       apps: 'Apps',
-      empty: 'Apps appear here once they have played something.',
+      empty: 'Apps appear here once they play.',
       addApps: 'Choose apps',
     },
     server: {

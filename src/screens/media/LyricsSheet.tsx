@@ -30,13 +30,11 @@ const CONTENT_HEIGHTS = { regular: 308, compact: 220 };
 
 function LyricsContent() {
   const { t } = useTranslation();
-  const hasAccess = useAppSelector(selectHasNotificationAccess);
   const nowPlaying = useAppSelector(selectNowPlaying);
   const hasServer = useAppSelector(selectLyricsServerUrl) !== '';
   const isLoading = useAppSelector(selectIsLoadingLyrics);
   const lines = useAppSelector(selectLyricLines);
 
-  if (!hasAccess) return <NotificationAccessCard />;
   if (!nowPlaying) return <EmptyState icon={Music} message={t('media.lyrics.nothingPlaying')} />;
   if (isLoading) return <LoadingState message={t('media.lyrics.loading')} />;
   if (lines.length > 0) return <LyricLines lines={lines} session={nowPlaying.session} />;
@@ -51,6 +49,7 @@ function LyricsContent() {
 export function LyricsSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const hasAccess = useAppSelector(selectHasNotificationAccess);
   const { isCompact } = useWindowLayout();
   const nowPlaying = useAppSelector(selectNowPlaying);
 
@@ -71,9 +70,13 @@ export function LyricsSheet() {
       }
     >
       <Stack top="md" gap="md">
-        <View style={{ minHeight: CONTENT_HEIGHTS[isCompact ? 'compact' : 'regular'] }}>
-          <LyricsContent />
-        </View>
+        {hasAccess ? (
+          <View style={{ minHeight: CONTENT_HEIGHTS[isCompact ? 'compact' : 'regular'] }}>
+            <LyricsContent />
+          </View>
+        ) : (
+          <NotificationAccessCard />
+        )}
         <Button
           variant="secondary"
           icon={SlidersHorizontal}
