@@ -1,4 +1,5 @@
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
+import { refreshPermissions } from '../../src/features/permissions/permissionsThunks';
 import { changeTimerSettings, controlTimer } from '../../src/features/pomodoro/pomodoroThunks';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import type { PermissionName } from '../../src/services/Permissions';
@@ -30,6 +31,7 @@ const startSecondRound = runSteps(
 const denyPermission = (name: PermissionName) => (driver: LauncherDriver) => {
   driver.dispatch(settingsChanged({ hasRequestedTimerPermissions: true }));
   revokePermission(driver, name);
+  return driver.dispatch(refreshPermissions());
 };
 
 const openSettings = runSteps(TIMER_ROUTE, { name: 'pomodoroSettings' });

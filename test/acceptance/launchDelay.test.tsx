@@ -1,15 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { SAMPLE_PASSKEY } from '../../dev/scenarios/samplePasskey';
 import { MINUTE_MS, SECOND_MS } from '../../src/constants/time';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { createFolder } from '../../src/features/folders/foldersThunks';
 import { pinItem } from '../../src/features/library/libraryChanges';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
-import { hidePackage } from '../../src/features/vault/hiddenKeysThunks';
-import { setPasskey } from '../../src/features/vault/passkeyThunks';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
+import { pressControl } from './support/forms';
 import { openItemActions, queryButton, searchFor } from './support/home';
+import { arrangeHiddenApp } from './support/vault';
 
 const DELAY_MS = 5 * SECOND_MS;
 
@@ -60,10 +59,7 @@ const LAUNCH_PATHS: Record<string, (app: RenderedLauncher) => Promise<void>> = {
     await app.pressButton(/^Video/);
   },
   'the vault': async (app) => {
-    await app.perform(async () => {
-      await app.dispatch(setPasskey(SAMPLE_PASSKEY));
-      await app.dispatch(hidePackage(app.getAppEntry('Video')));
-    });
+    await arrangeHiddenApp(app, 'Video');
     await app.openRoute({ name: 'vault' });
     await app.pressButton(/^Video/);
   },
@@ -98,7 +94,7 @@ test.each([
     await openItemActions(app, 'Video');
     await app.pressButton(/^Launch delay/);
 
-    await app.perform(() => fireEvent.press(screen.getByRole('radio', { name: choice })));
+    await pressControl(app, 'radio', choice);
     await app.restartProcess();
     await openFromResults(app);
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SLOW_REPLY_MS, type BillingMode } from '../../dev/billing.fake';
 import { purchasePlan } from '../../src/features/premium/premiumThunks';
 import { PRODUCT_IDS } from '../../src/services/Billing';
 import { renderLauncher } from '../renderLauncher';
+import { pressControl } from './support/forms';
 import { queryButton } from './support/home';
 
 const UNREACHABLE_MESSAGE = /^Can't reach Google Play/;
@@ -58,7 +59,7 @@ describe('a purchase', () => {
   test('of the yearly plan links to the subscription in Google Play', async () => {
     const app = await renderPaywall();
 
-    fireEvent.press(screen.getByRole('radio', { name: /Yearly/ }));
+    await pressControl(app, 'radio', /Yearly/);
     await app.pressButton('Subscribe yearly');
     await app.pressButton('Manage subscription');
 

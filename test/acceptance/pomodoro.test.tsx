@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../src/constants/time';
 import type { RenderedLauncher } from '../renderLauncher';
+import { fillInput } from './support/forms';
 import { queryButton } from './support/home';
 import {
   listPendingAlertMinutes,
@@ -12,7 +13,7 @@ import {
 
 async function enterSetting(app: RenderedLauncher, label: string, text: string): Promise<void> {
   await app.pressButton('Timer settings');
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  await fillInput(app, label, text);
 }
 
 describe('the desk clock', () => {

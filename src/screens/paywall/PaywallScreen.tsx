@@ -16,6 +16,7 @@ import { selectPremiumStatus } from '../../features/premium/entitlementSlice';
 import { loadPaywall } from '../../features/premium/premiumThunks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme/scales';
 import { PaywallActions } from './PaywallActions';
 
@@ -29,6 +30,7 @@ const BENEFITS = [
 export function PaywallScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isCompact } = useWindowLayout();
   const status = useAppSelector(selectPremiumStatus);
   const title = t(`premium.paywall.${status}.title`);
 
@@ -39,17 +41,19 @@ export function PaywallScreen() {
     <Screen closeIcon={X} hasGlow>
       <ScreenScrollView>
         <View style={styles.introduction}>
-          <Logo />
-          <AppText role="heading" variant="title" align="center" style={styles.title}>
+          {!isCompact && <Logo />}
+          <AppText role="heading" variant="title" align="center" style={!isCompact && styles.title}>
             {title}
           </AppText>
           <AppText color="secondaryText" align="center">
             {t(`premium.paywall.${status}.detail`)}
           </AppText>
-          <View style={styles.benefits}>
+          <View style={isCompact ? styles.compactBenefits : styles.benefits}>
             {BENEFITS.map(({ name, icon }) => (
               <View key={name} style={styles.benefit}>
-                <Icon icon={icon} color="accent" />
+                <View>
+                  <Icon icon={icon} color="accent" />
+                </View>
                 <AppText variant="row" style={styles.benefitText}>
                   {t(`premium.benefits.${name}`)}
                 </AppText>
@@ -64,9 +68,10 @@ export function PaywallScreen() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, alignItems: 'center' },
+  introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   title: { marginTop: 20 },
   benefits: { gap: 18, paddingVertical: SPACING.xl },
+  compactBenefits: { gap: SPACING.sm, paddingVertical: SPACING.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   benefitText: { flexShrink: 1 },
 });

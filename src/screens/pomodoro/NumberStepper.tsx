@@ -7,7 +7,8 @@ import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
 import { IconButton } from '../../components/IconButton';
 import { InlineMessage } from '../../components/InlineMessage';
-import { SPACING } from '../../theme/scales';
+import { RADIUS, SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
 import { clamp } from '../../utils/clamp';
 
 interface NumberStepperProps {
@@ -30,6 +31,7 @@ export function NumberStepper({
   onChange,
 }: NumberStepperProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const value = Math.round(Number(text)) || 0;
   const stepBy = (step: number) => onChange(String(clamp(value + step, 1, maximum)));
 
@@ -50,11 +52,14 @@ export function NumberStepper({
           isDisabled={value <= 1}
           onPress={() => stepBy(-1)}
         />
-        <View style={styles.field}>
+        <View
+          style={[styles.field, { borderColor: errorMessage ? colors.danger : colors.outline }]}
+        >
           <AppTextInput
             aria-label={label}
             value={text}
             inputMode="numeric"
+            maxLength={String(maximum).length}
             selectTextOnFocus
             onChangeText={onChange}
             style={styles.input}
@@ -75,6 +80,12 @@ export function NumberStepper({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1, paddingHorizontal: SPACING.xs },
-  field: { width: 56, flexDirection: 'row' },
+  field: {
+    width: 52,
+    flexDirection: 'row',
+    marginHorizontal: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.input,
+  },
   input: { textAlign: 'center' },
 });

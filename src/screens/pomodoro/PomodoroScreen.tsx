@@ -19,6 +19,9 @@ import { AlertWarning } from './AlertWarning';
 import { RoundProgress } from './RoundProgress';
 import { TimerDial } from './TimerDial';
 
+const WALL_TIME_HEIGHT_RATIO = 0.15;
+const MAX_WALL_TIME_SIZE = 96;
+
 function TimerControls() {
   const session = useAppSelector(selectSession);
   const isIdle = session.phase === 'idle';
@@ -34,7 +37,7 @@ function TimerControls() {
 export function PomodoroScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const { isLandscape, isCompact } = useWindowLayout();
+  const { height, isLandscape, isCompact } = useWindowLayout();
   const time = formatTime(useAppSelector(selectNowMs), useAppSelector(selectTimeFormat));
 
   return (
@@ -61,18 +64,28 @@ export function PomodoroScreen() {
         <View
           style={[
             styles.panel,
-            !isCompact && styles.spaciousPanel,
-            isLandscape && styles.landscapePanel,
+            isLandscape ? styles.landscapePanel : !isCompact && styles.spaciousPanel,
           ]}
         >
           {isLandscape && (
-            <AppText variant="hero" size={44} weight="Regular" maxScale={1} align="center">
+            <AppText
+              variant="hero"
+              size={Math.min(height * WALL_TIME_HEIGHT_RATIO, MAX_WALL_TIME_SIZE)}
+              weight="Regular"
+              maxScale={1}
+              align="center"
+              style={styles.wallTime}
+            >
               {time}
             </AppText>
           )}
           <RoundProgress />
+          <View
+            style={[styles.warningSlot, (isLandscape || !isCompact) && styles.reservedWarningSlot]}
+          >
+            <AlertWarning />
+          </View>
           <TimerControls />
-          <AlertWarning />
         </View>
       </View>
     </Screen>
@@ -80,16 +93,29 @@ export function PomodoroScreen() {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, padding: SPACING.lg, paddingTop: 0, pointerEvents: 'box-none' },
+  body: { flex: 1, paddingHorizontal: 28, paddingBottom: SPACING.lg, pointerEvents: 'box-none' },
   // The header has only its two corner buttons, so the dial can use that height too.
   landscapeBody: {
     flexDirection: 'row',
+    gap: SPACING.lg,
     marginTop: -48,
     marginHorizontal: 64,
+    paddingHorizontal: 0,
     paddingBottom: SPACING.sm,
   },
-  panel: { gap: SPACING.lg },
-  spaciousPanel: { gap: 56, paddingBottom: SPACING.xl },
-  landscapePanel: { flex: 1, justifyContent: 'center', gap: SPACING.lg },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 28 },
+  panel: { paddingTop: SPACING.sm },
+  spaciousPanel: { paddingBottom: SPACING.xl },
+  landscapePanel: { flex: 1, justifyContent: 'center' },
+  wallTime: { marginBottom: SPACING.lg },
+  warningSlot: { minHeight: SPACING.lg, justifyContent: 'center' },
+  // The warning appears at the first start, and must not move the controls under the finger.
+  reservedWarningSlot: { minHeight: 56 },
+  controls: {
+    width: '100%',
+    maxWidth: 256,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

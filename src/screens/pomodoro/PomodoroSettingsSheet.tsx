@@ -16,6 +16,7 @@ import { changeTimerSettings } from '../../features/pomodoro/pomodoroThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLayer } from '../../hooks/useLayer';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { NumberStepper } from './NumberStepper';
 
 const FIELDS = [
@@ -29,6 +30,7 @@ export function PomodoroSettingsSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { close } = useLayer();
+  const { isCompact } = useWindowLayout();
   const settings = useAppSelector(selectPomodoroSettings);
   const [editedTexts, setEditedTexts] = useState<Partial<Record<keyof PomodoroSettings, string>>>(
     {},
@@ -48,12 +50,24 @@ export function PomodoroSettingsSheet() {
     dispatch(changeTimerSettings(data));
     close();
   };
+  const saveButton = (
+    <Button
+      variant={isCompact ? 'link' : 'primary'}
+      label={t('common.save')}
+      onPress={handleSave}
+    />
+  );
 
   return (
     <BottomSheet
       label={t('pomodoro.settings.title')}
       header={
-        <SheetHeader title={t('pomodoro.settings.title')} subtitle={t('pomodoro.settings.hint')} />
+        <SheetHeader
+          title={t('pomodoro.settings.title')}
+          subtitle={t('pomodoro.settings.hint')}
+          // In a short window, a button below the fields would be scrolled out of view.
+          trailing={isCompact && saveButton}
+        />
       }
     >
       <Stack gap="md" top="sm">
@@ -71,9 +85,7 @@ export function PomodoroSettingsSheet() {
           />
         ))}
       </Stack>
-      <Stack top="xl">
-        <Button label={t('common.save')} onPress={handleSave} />
-      </Stack>
+      {!isCompact && <Stack top="xl">{saveButton}</Stack>}
     </BottomSheet>
   );
 }

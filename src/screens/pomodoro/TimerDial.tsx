@@ -50,7 +50,7 @@ export function TimerDial() {
   const { contentWidth } = useWindowLayout();
   const [area, handleLayout] = useMeasuredSize();
   const size = Math.min(
-    (area?.width ?? contentWidth) - SPACING.xxl,
+    (area?.width ?? contentWidth - 2 * SPACING.xxl) - SPACING.sm,
     (area?.height ?? Infinity) - SPACING.sm,
     MAX_DIAL_SIZE,
   );
