@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { CodeBadge } from '../../features/library/CodeBadge';
@@ -20,6 +19,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLayer } from '../../hooks/useLayer';
 import { FormField } from './FormField';
+import { FormScrollView } from './FormScrollView';
 import { CallFields, ChatFields, WebFields } from './TargetFields';
 
 /** `shortcutId` is null for a new shortcut. */
@@ -68,7 +68,7 @@ export function ShortcutFormScreen({ shortcutId }: { shortcutId: string | null }
         />
       }
     >
-      <ScreenScrollView title={shortcutId ? t('shortcuts.edit') : t('shortcuts.new')}>
+      <FormScrollView title={shortcutId ? t('shortcuts.edit') : t('shortcuts.new')}>
         <FormProvider {...form}>
           <Stack gap="xl" top="xs">
             <SegmentedControl
@@ -94,7 +94,7 @@ export function ShortcutFormScreen({ shortcutId }: { shortcutId: string | null }
             {typeField.value === 'web' && <WebFields />}
           </Stack>
         </FormProvider>
-      </ScreenScrollView>
+      </FormScrollView>
     </Screen>
   );
 }
