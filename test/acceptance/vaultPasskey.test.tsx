@@ -72,7 +72,7 @@ describe('the first visit', () => {
     await enterPasskey(app, PASSKEY);
     await enterPasskey(app, PASSKEY);
 
-    expect(screen.getByText(/Check that this phone has a screen lock/)).toBeOnTheScreen();
+    expect(screen.getByText(/needs free space and a screen lock/)).toBeOnTheScreen();
     expect(isVaultOpen()).toBe(false);
   });
 

@@ -22,7 +22,8 @@ export const vault = {
       repeatTitle: 'Enter it again',
       repeatHint: 'To be sure it was typed right.',
       mismatch: "The two didn't match. Start again.",
-      saveFailed: "Couldn't save it. Check that this phone has a screen lock and free space.",
+      saveFailed:
+        "Couldn't save it. The phone needs free space and a screen lock. Unlock it with its PIN, then try again.",
     },
     unlock: {
       title: 'Enter your passkey',
@@ -35,7 +36,8 @@ export const vault = {
     },
     unreadable: {
       title: "The vault can't be opened",
-      message: "Your phone's secure storage could not be read. Your hidden apps stay hidden.",
+      message:
+        "Your phone's secure storage could not be read, so your hidden apps stay hidden. Lock the phone, unlock it with your PIN, pattern or password, and try again.",
     },
     biometrics: {
       title: 'Unlock with biometrics',

@@ -7,6 +7,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { Keypad } from '../../components/keypad/Keypad';
 import { ScreenScrollView } from '../../components/ScreenContent';
 import { MIN_PASSKEY_LENGTH } from '../../features/vault/vaultConfig';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme/scales';
@@ -35,6 +36,7 @@ export function PasskeyEntry({
   const { isCompact } = useWindowLayout();
   const { digitCount, handleKeyPress, handleClear } = usePasskeyInput(onSubmit, isLockedOut);
   useHardwareKeys(handleKeyPress);
+  useAnnouncement(title);
 
   return (
     <>
@@ -45,13 +47,12 @@ export function PasskeyEntry({
               <IconCircle icon={Lock} tone={isLockedOut ? 'danger' : 'accent'} />
             </View>
           )}
-          {/* Android has a live region only on a view that is not flattened. */}
-          <View aria-live="polite" collapsable={false}>
-            <AppText role="heading" variant="heading" size={26} maxScale={1.1} align="center">
-              {title}
-            </AppText>
-          </View>
-          {/* The countdown would be announced every second. */}
+
+          <AppText role="heading" variant="heading" size={26} maxScale={1.1} align="center">
+            {title}
+          </AppText>
+
+          {/* Android drops the live region of a flattened view. A countdown is not announced. */}
           <View aria-live={isLockedOut ? undefined : 'polite'} collapsable={false}>
             <AppText color={isError ? 'danger' : 'secondaryText'} maxScale={1.3} align="center">
               {message}

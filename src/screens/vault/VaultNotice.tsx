@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });
