@@ -50,3 +50,9 @@ test('a double tap on a player button does not lock the screen', async ({ page, 
   await expect(page.getByText('Night Train North')).toBeVisible();
   expect(await isScreenLocked(page)).toBe(false);
 });
+
+test('a long press on empty space opens the menu', async ({ page, touch }) => {
+  await touch.longPress(EMPTY_POINT);
+
+  await expect(page.getByRole('button', { name: 'All apps' })).toBeVisible();
+});

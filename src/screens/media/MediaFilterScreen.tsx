@@ -1,5 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -15,7 +17,9 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { NotificationAccessCard } from '../../features/notifications/NotificationAccessCard';
 import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
 import { mediaAppToggled } from '../../features/settings/settingsSlice';
+import { selectKeyboardHeight } from '../../features/system/systemSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { LyricsServerForm } from './LyricsServerForm';
 
 export function MediaFilterScreen() {
@@ -25,10 +29,22 @@ export function MediaFilterScreen() {
   const hasAccess = useAppSelector(selectHasNotificationAccess);
   const apps = useAppSelector(selectMediaApps);
   const allowList = useAppSelector(selectMediaAllowList);
+  const keyboardHeight = useAppSelector(selectKeyboardHeight);
+  const { isCompact } = useWindowLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The keyboard would cover the form's messages and button. A compact window fits only the field.
+  useEffect(() => {
+    if (keyboardHeight > 0 && !isCompact) scrollViewRef.current?.scrollToEnd();
+  }, [isCompact, keyboardHeight]);
 
   return (
     <Screen>
-      <ScreenScrollView title={t('media.filter.title')} subtitle={t('media.filter.subtitle')}>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        title={t('media.filter.title')}
+        subtitle={t('media.filter.subtitle')}
+      >
         {!hasAccess && <NotificationAccessCard />}
         <SectionHeader title={t('media.filter.apps')} />
         <Card>
