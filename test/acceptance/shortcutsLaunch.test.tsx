@@ -109,6 +109,15 @@ describe('with a hidden app', () => {
     expect(await searchFor(app, '633')).toEqual(['Office, Chat']);
   });
 
+  test('a chat shortcut stays unlisted while the hidden app is disabled', async () => {
+    const app = await renderWithShortcuts([CHAT_SHORTCUT]);
+    await arrangeHiddenApp(app, 'Chat');
+
+    await app.perform(() => app.phone.apps.setAppEnabled('Chat', false));
+
+    expect(await searchFor(app, '633')).toEqual([]);
+  });
+
   test('a chat shortcut is not listed before its handlers are known', async () => {
     const app = await renderWithShortcuts([CHAT_SHORTCUT]);
     await arrangeHiddenApp(app, 'Chat');
