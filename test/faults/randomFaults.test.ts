@@ -16,8 +16,8 @@ const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 60);
 const MAX_STEP_COUNT = 150;
 const TIMEOUT_MS = Math.max(RUN_COUNT * 2000, 300_000);
 
-const STEPS = { ...USER_ACTIONS, ...SYSTEM_EVENTS };
-type StepName = keyof typeof STEPS;
+type StepName = keyof typeof USER_ACTIONS | keyof typeof SYSTEM_EVENTS;
+const STEPS: Record<StepName, Step> = { ...USER_ACTIONS, ...SYSTEM_EVENTS };
 
 /** More frequent, so that a run hides apps, restarts often, and mostly has a working disk. */
 const FREQUENT_STEP_NAMES: StepName[] = ['hideApp', 'restart', 'repairDisk', 'pressHome'];

@@ -31,8 +31,12 @@ afterEach(disposePhone);
 async function perform<Result>(action: () => Result): Promise<Awaited<Result> | undefined> {
   const result = action();
   const idle = jest.advanceTimersByTimeAsync(0).then(() => undefined);
-  const [outcome] = await Promise.all([Promise.race([result, idle]), idle]);
-  return outcome;
+  try {
+    return await Promise.race([result, idle]);
+  } finally {
+    // Also after a rejection: an advance that outlives its fake clock never ends.
+    await idle;
+  }
 }
 
 /** Starts the whole store on a new simulated phone, with no rendering. It disposes of the previous phone. */

@@ -8,7 +8,9 @@ import { IconCircle } from '../../components/IconCircle';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ScreenScrollView } from '../../components/ScreenContent';
 import { Stack } from '../../components/Stack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { PermissionName } from '../../services/Permissions';
 import { SPACING } from '../../theme/scales';
 import { PERMISSION_ICONS } from './permissionIcons';
@@ -32,6 +34,9 @@ export function PermissionExplainer({ name, doneLabel, onDone }: PermissionExpla
   const dispatch = useAppDispatch();
   const isGranted = useAppSelector((state) => selectIsGranted(state, name));
   const [wasRequested, setWasRequested] = useState(false);
+  const { isCompact } = useWindowLayout();
+  const title = t(`permissions.${name}.title`);
+  useAnnouncement(title);
 
   const handleRequest = async () => {
     await dispatch(requestPermission(name));
@@ -39,48 +44,45 @@ export function PermissionExplainer({ name, doneLabel, onDone }: PermissionExpla
   };
 
   return (
-    <>
-      <ScreenScrollView>
-        <View style={styles.content}>
-          <IconCircle icon={PERMISSION_ICONS[name]} tone="accent" size={72} />
-          <AppText role="heading" variant="hero" style={styles.title}>
-            {t(`permissions.${name}.title`)}
-          </AppText>
-          <AppText size={16}>{t(`permissions.${name}.reason`)}</AppText>
-          <AppText color="secondaryText">{t(`permissions.${name}.detail`)}</AppText>
-        </View>
-      </ScreenScrollView>
-      <View style={styles.footer}>
-        {isGranted ? (
-          <Stack gap="lg">
-            <InlineMessage tone="success" text={t(`permissions.${name}.granted`)} />
-            <Button label={doneLabel} onPress={onDone} />
-          </Stack>
-        ) : (
-          <Stack gap="xs">
-            {wasRequested && (
-              <InlineMessage tone="warning" text={t(`permissions.${name}.denied`)} />
-            )}
-            <Stack top="sm">
-              <Button
-                label={t(`permissions.${name}.action`)}
-                onPress={() => void handleRequest()}
-              />
-            </Stack>
-            <View style={styles.links}>
-              <Button variant="quiet" label={t('common.notNow')} onPress={onDone} />
-              {wasRequested && RESTRICTED_PERMISSIONS.includes(name) && <RestrictedSettingsLink />}
-            </View>
-          </Stack>
-        )}
+    // The buttons scroll too, so that on a short window the reason is read before they are reached.
+    <ScreenScrollView>
+      <View style={styles.content}>
+        {!isCompact && <IconCircle icon={PERMISSION_ICONS[name]} tone="accent" size={72} />}
+        <AppText role="heading" variant={isCompact ? 'title' : 'hero'} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText size={16}>{t(`permissions.${name}.reason`)}</AppText>
+        <AppText color="secondaryText">{t(`permissions.${name}.detail`)}</AppText>
       </View>
-    </>
+      {isGranted ? (
+        <Stack gap="lg">
+          <InlineMessage tone="success" text={t(`permissions.${name}.granted`)} />
+          <Button label={doneLabel} onPress={onDone} />
+        </Stack>
+      ) : (
+        <Stack gap="xs">
+          {wasRequested && <InlineMessage tone="warning" text={t(`permissions.${name}.denied`)} />}
+          <Stack top="sm">
+            <Button label={t(`permissions.${name}.action`)} onPress={() => void handleRequest()} />
+          </Stack>
+          <View style={styles.links}>
+            <Button variant="quiet" label={t('common.notNow')} onPress={onDone} />
+            {wasRequested && RESTRICTED_PERMISSIONS.includes(name) && <RestrictedSettingsLink />}
+          </View>
+        </Stack>
+      )}
+    </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xs },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
   title: { marginTop: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -9,7 +9,7 @@ export const backup = {
     exported: 'Backup saved',
     exportFailed: "Couldn't save the backup",
     restore: 'Restore a backup',
-    restoreHint: 'You see what it holds before anything changes',
+    restoreHint: 'See what it holds, then decide',
     storageUnavailable: "Backups can't be used until the storage problem is fixed",
     progress: {
       exporting: 'Saving your backup…',

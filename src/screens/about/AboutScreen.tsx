@@ -37,11 +37,12 @@ export function AboutScreen() {
         <Stack gap="lg">
           <Card>
             {PRIVACY_TOPICS.map((topic) => (
-              <ListRow
-                key={topic}
-                title={t(`about.privacy.${topic}.title`)}
-                subtitle={t(`about.privacy.${topic}.detail`)}
-              />
+              <View key={topic} style={styles.topic}>
+                <ListRow
+                  title={t(`about.privacy.${topic}.title`)}
+                  subtitle={t(`about.privacy.${topic}.detail`)}
+                />
+              </View>
             ))}
           </Card>
           <Card>
@@ -60,5 +61,6 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingBottom: SPACING.md },
+  topic: { paddingVertical: SPACING.xs },
   name: { marginTop: 20 },
 });

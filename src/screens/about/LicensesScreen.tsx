@@ -1,9 +1,12 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { CardSegment } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenContent';
@@ -26,6 +29,13 @@ export function LicensesScreen() {
             <ListRow
               title={name}
               subtitle={license}
+              trailing={
+                <Icon
+                  icon={name === expandedName ? ChevronUp : ChevronDown}
+                  size={18}
+                  color="secondaryText"
+                />
+              }
               aria-expanded={name === expandedName}
               onPress={() => setExpandedName(name === expandedName ? null : name)}
             />

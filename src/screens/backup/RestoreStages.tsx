@@ -72,9 +72,9 @@ export function RestoreReview({
         title={t('backup.review.title')}
         subtitle={t('backup.review.exportedOn', { date })}
       >
-        <SummaryCard summary={summary} />
-        <Stack top="sm">
+        <Stack gap="lg">
           <InlineMessage tone="warning" text={t('backup.review.warning')} />
+          <SummaryCard summary={summary} />
         </Stack>
       </ScreenScrollView>
     </Screen>

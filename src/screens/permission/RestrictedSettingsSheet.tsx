@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
@@ -24,7 +25,11 @@ export function RestrictedSettingsSheet() {
           <ListRow
             key={step}
             isFlush
-            leading={<Badge label={String(index + 1)} />}
+            leading={
+              <View style={styles.number}>
+                <Badge label={String(index + 1)} />
+              </View>
+            }
             title={t(`permissions.restricted.${step}`)}
           />
         ))}
@@ -32,3 +37,7 @@ export function RestrictedSettingsSheet() {
     </ConfirmationSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  number: { minWidth: 32, alignItems: 'center' },
+});

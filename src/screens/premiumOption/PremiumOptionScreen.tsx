@@ -1,6 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -12,7 +13,7 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { selectIsPremium } from '../../features/premium/entitlementSlice';
 import { selectSettings } from '../../features/settings/settingsSelectors';
 import { settingsChanged } from '../../features/settings/settingsSlice';
-import { selectAppearance } from '../../features/system/systemSlice';
+import { selectAppearance, selectKeyboardHeight } from '../../features/system/systemSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { createTheme, type ThemeOptions } from '../../theme/createTheme';
 import { ThemeContext } from '../../theme/ThemeContext';
@@ -29,6 +30,8 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
   const isPremium = useAppSelector(selectIsPremium);
   const settings = useAppSelector(selectSettings);
   const appearance = useAppSelector(selectAppearance);
+  const keyboardHeight = useAppSelector(selectKeyboardHeight);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [draft, setDraft] = useState<Partial<ThemeOptions>>(
     option === 'monochrome' ? { theme: 'monochrome' } : {},
   );
@@ -39,6 +42,13 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
   useEffect(() => {
     if (isPremium) dispatch(settingsChanged(draft));
   }, [dispatch, draft, isPremium]);
+
+  // The hex field is last, and the soft keyboard would cover it. The frame lets the view shrink first.
+  useEffect(() => {
+    if (keyboardHeight === 0) return;
+    const frameId = requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [keyboardHeight]);
 
   return (
     <Screen
@@ -53,6 +63,7 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
       }
     >
       <ScreenScrollView
+        ref={scrollViewRef}
         title={t(`settings.options.${option}`)}
         subtitle={isPremium ? undefined : t('premium.previewHint')}
       >

@@ -17,18 +17,30 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { THEME_NAMES, type ThemeName } from '../../theme/createTheme';
 import { SPACING } from '../../theme/scales';
 
+/** Above it, a value or badge beside a row's title leaves the title too little width. */
+const MAX_INLINE_DETAIL_FONT_SCALE = 1.3;
+
 export function AppearanceSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openRoute = useOpenRoute();
   const settings = useAppSelector(selectSettings);
   const isPremium = useAppSelector(selectIsPremium);
-  const hasSystemPalette = useAppSelector(selectAppearance).paletteColor !== null;
+  const { paletteColor, fontScale } = useAppSelector(selectAppearance);
+  const hasSystemPalette = paletteColor !== null;
   const isLocked = (theme: ThemeName) => theme === 'monochrome' && !isPremium;
 
   const handleThemeChange = (theme: ThemeName) => {
     if (isLocked(theme)) openRoute({ name: 'premiumOption', option: 'monochrome' });
     else dispatch(settingsChanged({ theme }));
+  };
+
+  const getDetailProps = (value: string) => {
+    if (fontScale > MAX_INLINE_DETAIL_FONT_SCALE)
+      return { subtitle: isPremium ? value : t('premium.name') };
+    return isPremium
+      ? { value }
+      : { trailing: <Badge icon={Sparkles} label={t('premium.name')} /> };
   };
 
   const premiumOptions = [
@@ -71,8 +83,7 @@ export function AppearanceSection() {
           <ListRow
             key={option}
             title={t(`settings.options.${option}`)}
-            value={isPremium ? value : undefined}
-            trailing={!isPremium && <Badge icon={Sparkles} label={t('premium.name')} />}
+            {...getDetailProps(value)}
             hasChevron
             onPress={() => openRoute({ name: 'premiumOption', option })}
           />

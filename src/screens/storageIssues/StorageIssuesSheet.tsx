@@ -35,15 +35,17 @@ export function StorageIssuesSheet() {
 
   return (
     <BottomSheet label={t('storage.title')} header={<SheetHeader title={t('storage.title')} />}>
-      {issues.map((issue) => (
-        <ListRow
-          key={issue}
-          isFlush
-          title={t(`storageIssues.${issue}.title`)}
-          subtitle={t(`storageIssues.${issue}.detail`)}
-        />
-      ))}
-      <Stack top="lg">
+      <Stack gap="md">
+        {issues.map((issue) => (
+          <ListRow
+            key={issue}
+            isFlush
+            title={t(`storageIssues.${issue}.title`)}
+            subtitle={t(`storageIssues.${issue}.detail`)}
+          />
+        ))}
+      </Stack>
+      <Stack top="xl">
         <Button label={t('common.gotIt')} onPress={handleAcknowledge} />
         {canRestore && (
           <Button label={t('storage.restore')} variant="secondary" onPress={handleRestore} />

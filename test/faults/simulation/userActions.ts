@@ -145,6 +145,7 @@ export const USER_ACTIONS = {
   async buyLifetime(simulation) {
     simulation.isStoreContactAllowed = true;
     await simulation.dispatch(purchasePlan('lifetime'));
+    if (!simulation.phone.isProcessAlive()) return;
     if (simulation.getState().entitlement.status !== 'lifetime') return;
     const fact = { kind: 'entitlement', name: 'status', value: 'lifetime' } as const;
     await simulation.facts.record(fact, waitForPersistence(simulation));
