@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { SAMPLE_PASSKEY } from '../../dev/scenarios/samplePasskey';
-import { hidePackage } from '../../src/features/vault/hiddenKeysThunks';
-import { setPasskey } from '../../src/features/vault/passkeyThunks';
 import type { RenderedLauncher } from '../renderLauncher';
+import { pressControl } from './support/forms';
 import { queryButton } from './support/home';
+import { arrangeHiddenApp } from './support/vault';
 import { listLiveWidgets, renderWidgetCenter } from './support/widgets';
 
 async function renderEditor(stacks: string[][]) {
@@ -32,7 +31,7 @@ describe('editing', () => {
   test('a chosen height is kept in the next process', async () => {
     const app = await renderEditor([['Forecast']]);
 
-    await app.perform(() => fireEvent.press(screen.getByRole('radio', { name: 'Large' })));
+    await pressControl(app, 'radio', 'Large');
     await reopenInNextProcess(app);
     await app.pressButton('Edit widgets');
 
@@ -131,10 +130,7 @@ describe('placeholders', () => {
 test("a hidden app's widget is neither shown nor counted", async () => {
   const app = await renderWidgetCenter([['Balance'], ['Forecast']]);
 
-  await app.perform(async () => {
-    await app.dispatch(setPasskey(SAMPLE_PASSKEY));
-    await app.dispatch(hidePackage(app.getAppEntry('Bank')));
-  });
+  await arrangeHiddenApp(app, 'Bank');
 
   expect(listLiveWidgets()).toEqual(['Forecast']);
   expect(screen.getByText('1 of 3 free widgets in use')).toBeOnTheScreen();

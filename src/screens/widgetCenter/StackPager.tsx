@@ -19,6 +19,7 @@ const PAN_THRESHOLD = 12;
 
 /** Leaves vertical drags to the list, and to a widget's own scrolling content. */
 function restrictToHorizontal(gesture: CarouselPanGesture): void {
+  gesture.config.touchAction = 'pan-y';
   gesture
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
     .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD]);

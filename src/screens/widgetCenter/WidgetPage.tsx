@@ -19,12 +19,18 @@ import { useTheme } from '../../theme/ThemeContext';
 /** The widget's own view, or a named placeholder in every other status. */
 export function WidgetPage({ widget }: { widget: WidgetSlot }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isMonochrome } = useTheme();
   const { WidgetView } = useServices().views;
   const dispatch = useAppDispatch();
   const openRoute = useOpenRoute();
   const status = useAppSelector((state) => selectWidgetStatus(state, widget));
-  if (status === 'live') return <WidgetView widgetId={widget.systemWidgetId} style={styles.page} />;
+  if (status === 'live') {
+    return (
+      <View style={[styles.page, isMonochrome && styles.desaturated]}>
+        <WidgetView widgetId={widget.systemWidgetId} style={styles.page} />
+      </View>
+    );
+  }
 
   return (
     <View style={[styles.page, styles.placeholder, { backgroundColor: colors.card }]}>
@@ -36,7 +42,7 @@ export function WidgetPage({ widget }: { widget: WidgetSlot }) {
         <AppText variant="row" maxScale={1.3} numberOfLines={1}>
           {widget.label}
         </AppText>
-        <AppText variant="detail" color="secondaryText" maxScale={1.3} numberOfLines={2}>
+        <AppText variant="detail" color="secondaryText" maxScale={1.2} numberOfLines={3}>
           {t(`widgets.statuses.${status}`)}
         </AppText>
       </View>
@@ -67,6 +73,7 @@ export function WidgetPage({ widget }: { widget: WidgetSlot }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  desaturated: { filter: 'grayscale(1)' },
   placeholder: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+
+import { DISPLAY_SIZES } from '../dev/phone/display';
+import { expect, test } from './fixtures';
+import { waitForAnimations } from './support/previewPage';
+
+/** In the first stack, on the right. */
+const STACK_POINT = { x: 320, y: 240 };
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function getTop(page: Page, text: string): Promise<number> {
+  return (await page.getByText(text).boundingBox())?.y ?? NaN;
+}
+
+test('a swipe pages a stack in both directions', async ({ page, touch, openScenario }) => {
+  await openScenario('widgets');
+
+  await touch.swipe(STACK_POINT, 'left');
+  await expect(getButton(page, 'Widget 2 of 2')).toBeVisible();
+  await expect(page.getByText('Steps today')).toBeInViewport();
+  await touch.swipe({ ...STACK_POINT, x: 60 }, 'right');
+
+  await expect(getButton(page, 'Widget 1 of 2')).toBeVisible();
+  await expect(page.getByText('Partly cloudy')).toBeInViewport();
+});
+
+test('a tap on the dots shows the next page, and the first after the last', async ({
+  page,
+  touch,
+  openScenario,
+}) => {
+  await openScenario('widgets');
+
+  await touch.tap(getButton(page, 'Widget 1 of 2'));
+  await expect(page.getByText('Steps today')).toBeInViewport();
+  await touch.tap(getButton(page, 'Widget 2 of 2'));
+
+  await expect(page.getByText('Partly cloudy')).toBeInViewport();
+});
+
+test('a vertical drag that starts on a stack scrolls the list', async ({
+  page,
+  touch,
+  openScenario,
+}) => {
+  await page.setViewportSize({ width: 384, height: 480 });
+  await openScenario('widgets-premium');
+  const initialTop = await getTop(page, 'Design review');
+
+  await touch.swipe(STACK_POINT, 'up', 120);
+
+  await expect.poll(() => getTop(page, 'Design review')).toBeLessThan(initialTop - 50);
+});
+
+test('edit mode unstacks, resizes, reorders and removes', async ({ page, touch, openScenario }) => {
+  await openScenario('widgets');
+  await touch.tap(getButton(page, 'Edit widgets'));
+
+  await touch.tap(getButton(page, 'Take Steps out of the stack'));
+  await touch.tap(getButton(page, 'Remove Steps'));
+  await touch.tap(
+    page
+      .getByRole('radiogroup', { name: 'Height of Next event' })
+      .getByRole('radio', { name: 'Large' }),
+  );
+  await touch.tap(getButton(page, 'Move Next event up'));
+  await touch.tap(getButton(page, 'Done'));
+  await waitForAnimations(page);
+
+  await expect(page.getByText('2 of 3 free widgets in use')).toBeVisible();
+  // Half of the large preset and a part of the medium one lie between the two titles.
+  expect(
+    (await getTop(page, 'Partly cloudy')) - (await getTop(page, 'Design review')),
+  ).toBeGreaterThan(240);
+});
+
+test('a fourth widget is added after a purchase, and scrolled into view', async ({
+  page,
+  touch,
+  openScenario,
+}) => {
+  await page.setViewportSize(DISPLAY_SIZES.small);
+  await openScenario('widgets');
+
+  for (const name of ['Add widget', 'Buy Lifetime', 'Done', 'Add widget']) {
+    await touch.tap(getButton(page, name));
+  }
+  await touch.tap(page.getByRole('button', { name: /^Balance/ }));
+
+  await expect(page.getByText('Current account')).toBeInViewport();
+});
