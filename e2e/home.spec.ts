@@ -43,3 +43,24 @@ test('an app is pinned by touch, and opens from its slot', async ({ page, touch 
 
   await expect(page.getByRole('heading', { name: 'Maps is open' })).toBeVisible();
 });
+
+test('a long list of results scrolls to its end, and starts from the top after a key', async ({
+  page,
+  touch,
+}) => {
+  await page.evaluate(() => {
+    for (let number = 10; number < 70; number++)
+      window.phone.apps.installApp({ name: `Zone ${number}` });
+  });
+  await touch.tapDigits('9663');
+  const lastResult = page.getByRole('button', { name: 'Zone 69' });
+  await expect(lastResult).toHaveCount(0);
+
+  await expect(async () => {
+    await touch.swipe({ x: 200, y: 480 }, 'up', 360);
+    await expect(lastResult).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await touch.tapDigits('1');
+
+  await expect(page.getByRole('button', { name: 'Zone 10' })).toBeInViewport();
+});

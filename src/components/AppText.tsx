@@ -1,5 +1,6 @@
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
+import { createStyleCache } from '../theme/createStyleCache';
 import type { ColorName, Theme } from '../theme/createTheme';
 import { useTheme } from '../theme/ThemeContext';
 import {
@@ -36,6 +37,8 @@ export function getTextStyle(theme: Theme, options: TextOptions): TextStyle {
   };
 }
 
+const getCachedStyle = createStyleCache<TextStyle>();
+
 /** All text of the app. It applies the chosen font and the system's font scale. */
 export function AppText({
   variant,
@@ -47,26 +50,22 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const textStyle = getTextStyle(useTheme(), { variant, color, size, weight, maxScale });
-  return (
-    <Text
-      allowFontScaling={false}
-      {...textProps}
-      style={[styles.text, textStyle, { textAlign: align }, style]}
-    />
-  );
+  const theme = useTheme();
+  const key = [variant, color, size, weight, maxScale, align].join();
+  const textStyle = getCachedStyle(theme, key, () => ({
+    ...getTextStyle(theme, { variant, color, size, weight, maxScale }),
+    textAlign: align,
+    includeFontPadding: false,
+  }));
+  return <Text allowFontScaling={false} {...textProps} style={[textStyle, style]} />;
 }
 
 /** An emphasised run inside an `AppText`. */
 export function AccentSpan({ children }: { children: string }) {
-  const { colors, font } = useTheme();
-  return (
-    <Text style={{ color: colors.accent, fontFamily: getFontFamily(font, 'SemiBold') }}>
-      {children}
-    </Text>
-  );
+  const theme = useTheme();
+  const style = getCachedStyle(theme, 'accentSpan', () => ({
+    color: theme.colors.accent,
+    fontFamily: getFontFamily(theme.font, 'SemiBold'),
+  }));
+  return <Text style={style}>{children}</Text>;
 }
-
-const styles = StyleSheet.create({
-  text: { includeFontPadding: false },
-});

@@ -48,6 +48,12 @@
   opacity: 1;
 }
 
+/* Android composites the wallpaper as its own surface, and records each view's drawing separately. */
+.wallpaper,
+#app [data-testid='keypad'] {
+  will-change: transform;
+}
+
 /* Android draws no focus ring around a text input. */
 #app :is(input, textarea) {
   outline: none;

@@ -1,9 +1,14 @@
 import Pin from 'lucide-react-native/icons/pin';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { AccentSpan, AppText } from '../../components/AppText';
+import { AccentSpan, AppText, getTextStyle } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { SpringPressable } from '../../components/SpringPressable';
+import { useEntrance } from '../../hooks/useEntrance';
+import { useServices } from '../../hooks/useServices';
+import { createStyleCache } from '../../theme/createStyleCache';
+import type { Theme } from '../../theme/createTheme';
+import { LONG_PRESS_DELAY_MS, PRESSED_SCALE } from '../../theme/motion';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 import { LABEL_FONT_SIZES } from '../../theme/typography';
@@ -12,6 +17,37 @@ import { ItemIcon } from '../library/ItemIcon';
 import type { LibraryItem } from '../library/libraryItem';
 import type { ItemHandlers } from '../library/useItemHandlers';
 import type { LabelSegment } from './highlight';
+
+const MIN_ROW_HEIGHT = 50;
+
+const getCachedStyle = createStyleCache<ViewStyle>();
+
+function getLabelOptions({ labelSize }: Theme) {
+  return { variant: 'large', size: LABEL_FONT_SIZES[labelSize].result } as const;
+}
+
+export function getResultRowHeight(theme: Theme): number {
+  return Math.max(MIN_ROW_HEIGHT, getTextStyle(theme, getLabelOptions(theme)).lineHeight ?? 0);
+}
+
+/** Mounted only under a finger, so that the rows that a key press creates have no animation to set up. */
+function PressHighlight() {
+  const { colors } = useTheme();
+  const progress = useEntrance();
+  const springStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: PRESSED_SCALE + (1 - PRESSED_SCALE) * progress.get() }],
+  }));
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.highlight,
+        { backgroundColor: colors.highlight },
+        springStyle,
+      ]}
+    />
+  );
+}
 
 interface ResultRowProps {
   item: LibraryItem;
@@ -24,17 +60,23 @@ interface ResultRowProps {
 }
 
 export function ResultRow({ item, segments, isPinned, isFirst, handlers }: ResultRowProps) {
-  const { colors, isMonochrome, labelSize } = useTheme();
+  const theme = useTheme();
+  const { haptics } = useServices();
   const detail = getItemDetail(item);
-  const style = [styles.row, isFirst && { backgroundColor: colors.highlight }];
+  const style = [
+    styles.row,
+    getCachedStyle(theme, String(isFirst), () => ({
+      height: getResultRowHeight(theme),
+      backgroundColor: isFirst ? theme.colors.highlight : undefined,
+    })),
+  ];
   const content = (
     <>
       <ItemIcon item={item} />
       <AppText
-        variant="large"
+        {...getLabelOptions(theme)}
         // With a white accent, only dimming the other letters sets the matched ones apart.
-        color={isMonochrome ? 'secondaryText' : 'text'}
-        size={LABEL_FONT_SIZES[labelSize].result}
+        color={theme.isMonochrome ? 'secondaryText' : 'text'}
         numberOfLines={1}
         style={styles.label}
       >
@@ -50,25 +92,35 @@ export function ResultRow({ item, segments, isPinned, isFirst, handlers }: Resul
       {isPinned && <Icon icon={Pin} size={16} color="secondaryText" />}
     </>
   );
-
   if (!handlers) return <View style={style}>{content}</View>;
+
+  const handleLongPress = () => {
+    haptics.playEffect('longPress');
+    handlers.onLongPress?.(item);
+  };
+
   return (
-    <SpringPressable
+    <Pressable
       testID="result"
+      role="button"
       aria-label={getItemSpokenLabel(item)}
-      pressedScale={0.97}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={() => handlers.onPress(item)}
-      onLongPress={() => handlers.onLongPress?.(item)}
+      onLongPress={handleLongPress}
       style={style}
     >
-      {content}
-    </SpringPressable>
+      {({ pressed }) => (
+        <>
+          {pressed && <PressHighlight />}
+          {content}
+        </>
+      )}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
@@ -76,5 +128,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     borderRadius: RADIUS.button,
   },
+  highlight: { borderRadius: RADIUS.button },
   label: { flex: 1 },
 });

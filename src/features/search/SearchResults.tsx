@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -8,8 +8,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/scales';
 import { formatDigits } from '../../utils/formatDigits';
 import type { ItemHandlers } from '../library/useItemHandlers';
-import { ResultRow } from './ResultRow';
-import { SHORT_INPUT_RESULT_LIMIT } from './searchIndex';
+import { ResultList } from './ResultList';
 import type { LibraryResult } from './searchSelectors';
 import { TypedDigits } from './TypedDigits';
 
@@ -38,43 +37,12 @@ function NoMatch({ digits, hint }: { digits: string; hint: string }) {
   );
 }
 
-function ResultList({ results, handlers }: Pick<SearchResultsProps, 'results' | 'handlers'>) {
-  const renderResult = ({ item, isPinned, getLabelSegments }: LibraryResult, index: number) => (
-    // Keyed by position, so that a key press updates mounted rows and creates none.
-    <ResultRow
-      key={index}
-      item={item}
-      segments={getLabelSegments()}
-      isPinned={isPinned}
-      isFirst={index === 0}
-      handlers={handlers}
-    />
-  );
-
-  // A virtualised list renders again after it has measured its rows, which a short list can skip.
-  if (results.length <= SHORT_INPUT_RESULT_LIMIT) {
-    return <ScrollView style={styles.list}>{results.map(renderResult)}</ScrollView>;
-  }
-  return (
-    <FlatList
-      data={results}
-      windowSize={5}
-      keyExtractor={(_result, index) => String(index)}
-      renderItem={({ item, index }) => renderResult(item, index)}
-      style={styles.list}
-    />
-  );
-}
-
 /** The results and the typed digits, aligned to the bottom so that they sit on the keypad. */
 export function SearchResults({ digits, results, handlers, noMatchHint }: SearchResultsProps) {
   return (
     <View style={styles.container}>
-      {results.length > 0 ? (
-        <ResultList results={results} handlers={handlers} />
-      ) : (
-        <NoMatch digits={digits} hint={noMatchHint} />
-      )}
+      <ResultList digits={digits} results={results} handlers={handlers} />
+      {digits !== '' && results.length === 0 && <NoMatch digits={digits} hint={noMatchHint} />}
       <TypedDigits digits={digits} />
     </View>
   );
@@ -82,6 +50,5 @@ export function SearchResults({ digits, results, handlers, noMatchHint }: Search
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
-  list: { flexGrow: 0 },
   noMatch: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.lg },
 });

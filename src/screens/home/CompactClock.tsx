@@ -1,21 +1,24 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { selectNowMs, selectTimeFormat } from '../../features/system/systemSlice';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useEntrance } from '../../hooks/useEntrance';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { LAYER_SPRING } from '../../theme/motion';
 import { SPACING } from '../../theme/scales';
 import { formatDate, formatTime } from '../../utils/dateTime';
 
-/** The clock while typing. It shrinks into its corner from the large clock's position. */
-export const CompactClock = memo(function CompactClock() {
+const ClockRow = memo(function ClockRow({ progress }: { progress: SharedValue<number> }) {
   const { isCompact } = useWindowLayout();
   const nowMs = useAppSelector(selectNowMs);
   const format = useAppSelector(selectTimeFormat);
-  const progress = useEntrance();
   const shrinkStyle = useAnimatedStyle(() => {
     const remainder = 1 - progress.get();
     return {
@@ -40,6 +43,15 @@ export const CompactClock = memo(function CompactClock() {
     </View>
   );
 });
+
+/** The clock while typing. It shrinks into its corner from the large clock's position. */
+export function CompactClock({ isVisible }: { isVisible: boolean }) {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(isVisible ? withSpring(1, LAYER_SPRING) : 0);
+  }, [isVisible, progress]);
+  return <ClockRow progress={progress} />;
+}
 
 const styles = StyleSheet.create({
   row: {

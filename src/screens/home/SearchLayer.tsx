@@ -1,10 +1,12 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { InertView } from '../../components/InertView';
 import { selectScanStatus } from '../../features/apps/appsSelectors';
 import { useItemHandlers } from '../../features/library/useItemHandlers';
 import { SearchResults } from '../../features/search/SearchResults';
-import { selectDigits, selectResults } from '../../features/search/searchSelectors';
+import { selectDigits, selectHasInput, selectResults } from '../../features/search/searchSelectors';
 import { selectIsHiddenSetLost } from '../../features/vault/vaultSlice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootState } from '../../store/types';
@@ -16,28 +18,37 @@ function selectNoMatchHintKey(state: RootState) {
   return selectScanStatus(state) === 'pending' ? 'home.scanning' : 'home.noMatchHint';
 }
 
-/** Home while the input has digits. */
-export function SearchLayer() {
+const HomeResults = memo(function HomeResults() {
   const { t } = useTranslation();
   const digits = useAppSelector(selectDigits);
   const results = useAppSelector(selectResults);
   const noMatchHintKey = useAppSelector(selectNoMatchHintKey);
   const handlers = useItemHandlers();
-  if (digits === '') return null;
-
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      <CompactClock />
-      <SearchResults
-        digits={digits}
-        results={results}
-        handlers={handlers}
-        noMatchHint={t(noMatchHintKey)}
-      />
-    </View>
+    <SearchResults
+      digits={digits}
+      results={results}
+      handlers={handlers}
+      noMatchHint={t(noMatchHintKey)}
+    />
+  );
+});
+
+/** Home while the input has digits. It stays mounted without them, so the first key creates only rows. */
+export function SearchLayer() {
+  const hasInput = useAppSelector(selectHasInput);
+  return (
+    <InertView
+      isInert={!hasInput}
+      style={[StyleSheet.absoluteFill, styles.layer, !hasInput && styles.hidden]}
+    >
+      <CompactClock isVisible={hasInput} />
+      <HomeResults />
+    </InertView>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { paddingHorizontal: SPACING.md },
+  hidden: { opacity: 0 },
 });
