@@ -1,7 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -9,15 +7,15 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { getAppName } from '../../features/apps/appEntry';
 import { ItemIcon } from '../../features/library/ItemIcon';
 import { createAppLibraryItem } from '../../features/library/libraryItem';
-import { getAppName } from '../../features/apps/appEntry';
 import { selectMediaAllowList, selectMediaApps } from '../../features/media/mediaSelectors';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { NotificationAccessCard } from '../../features/notifications/NotificationAccessCard';
 import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
 import { mediaAppToggled } from '../../features/settings/settingsSlice';
-import { selectKeyboardHeight } from '../../features/system/systemSlice';
+import { useScrollToEndOnKeyboard } from '../../features/system/useScrollToEndOnKeyboard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { LyricsServerForm } from './LyricsServerForm';
@@ -29,14 +27,9 @@ export function MediaFilterScreen() {
   const hasAccess = useAppSelector(selectHasNotificationAccess);
   const apps = useAppSelector(selectMediaApps);
   const allowList = useAppSelector(selectMediaAllowList);
-  const keyboardHeight = useAppSelector(selectKeyboardHeight);
   const { isCompact } = useWindowLayout();
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  // The keyboard would cover the form's messages and button. A compact window fits only the field.
-  useEffect(() => {
-    if (keyboardHeight > 0 && !isCompact) scrollViewRef.current?.scrollToEnd();
-  }, [isCompact, keyboardHeight]);
+  // A compact window fits only the field above the keyboard, and not the form's messages and button.
+  const scrollViewRef = useScrollToEndOnKeyboard(!isCompact);
 
   return (
     <Screen>

@@ -1,7 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -13,7 +12,8 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { selectIsPremium } from '../../features/premium/entitlementSlice';
 import { selectSettings } from '../../features/settings/settingsSelectors';
 import { settingsChanged } from '../../features/settings/settingsSlice';
-import { selectAppearance, selectKeyboardHeight } from '../../features/system/systemSlice';
+import { selectAppearance } from '../../features/system/systemSlice';
+import { useScrollToEndOnKeyboard } from '../../features/system/useScrollToEndOnKeyboard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { createTheme, type ThemeOptions } from '../../theme/createTheme';
 import { ThemeContext } from '../../theme/ThemeContext';
@@ -30,8 +30,7 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
   const isPremium = useAppSelector(selectIsPremium);
   const settings = useAppSelector(selectSettings);
   const appearance = useAppSelector(selectAppearance);
-  const keyboardHeight = useAppSelector(selectKeyboardHeight);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useScrollToEndOnKeyboard();
   const [draft, setDraft] = useState<Partial<ThemeOptions>>(
     option === 'monochrome' ? { theme: 'monochrome' } : {},
   );
@@ -42,13 +41,6 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
   useEffect(() => {
     if (isPremium) dispatch(settingsChanged(draft));
   }, [dispatch, draft, isPremium]);
-
-  // The hex field is last, and the soft keyboard would cover it. The frame lets the view shrink first.
-  useEffect(() => {
-    if (keyboardHeight === 0) return;
-    const frameId = requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
-    return () => cancelAnimationFrame(frameId);
-  }, [keyboardHeight]);
 
   return (
     <Screen
