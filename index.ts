@@ -2,6 +2,7 @@
 import 'expo';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
+
 import { App } from './src/App';
 import { createDeviceServices } from './src/platform/createDeviceServices';
 import { registerTimerTasks } from './src/platform/timerAlerts/timerAlerts';

@@ -4,7 +4,7 @@ import type { Disk } from './disk';
 import type { PhoneContext } from './PhoneContext';
 import { isConfirmed, type SystemDialogs } from './systemDialogs';
 
-export interface StoredDocument {
+interface StoredDocument {
   name: string;
   text: string;
   /** Some document providers report no size. */
@@ -13,10 +13,9 @@ export interface StoredDocument {
 
 const getByteCount = (text: string) => new TextEncoder().encode(text).length;
 
-function openDocument({ name, text, isSizeReported }: StoredDocument): PickedDocument {
+function openDocument({ text, isSizeReported }: StoredDocument): PickedDocument {
   const byteCount = getByteCount(text);
   return {
-    name,
     sizeBytes: isSizeReported ? byteCount : null,
     readText: async (maxBytes) => (byteCount > maxBytes ? null : text),
   };

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 
 /** The position of the enclosing screen or sheet in the navigation stack. */
-export interface LayerState {
+interface LayerState {
   /** Nothing is open above this layer. */
   isTop: boolean;
   /** The launcher is in the foreground, and no screen covers this layer. Timers run only then. */

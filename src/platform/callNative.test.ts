@@ -1,11 +1,13 @@
 import { ServiceError } from '../services/ServiceError';
 import { callNative } from './callNative';
 
-const rejectWith = (message: string, code?: string) =>
+const rejectWithError = (message: string, code?: string) =>
   callNative(() => Promise.reject(Object.assign(new Error(message), { code })));
 
 test('keeps the code that a native module rejected with', async () => {
-  await expect(rejectWith('no activity', 'NOT_FOUND')).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  await expect(rejectWithError('no activity', 'NOT_FOUND')).rejects.toMatchObject({
+    code: 'NOT_FOUND',
+  });
 });
 
 test.each([
@@ -15,7 +17,7 @@ test.each([
   ['Error code 26: file is not a database', 'DATA_CORRUPT'],
   ['Error code 19: UNIQUE constraint failed', 'UNKNOWN'],
 ])('maps the library error "%s" to %s', async (message, code) => {
-  await expect(rejectWith(message, 'ERR_LIBRARY')).rejects.toMatchObject({ code, message });
+  await expect(rejectWithError(message, 'ERR_LIBRARY')).rejects.toMatchObject({ code, message });
 });
 
 test('converts a synchronous throw to a ServiceError rejection', async () => {

@@ -1,4 +1,5 @@
 import { getVersion } from 'react-native-device-info';
+
 import type { Services } from '../services/Services';
 import { NativePlayBilling } from '../specs/NativePlayBilling';
 import { appCatalog } from './appCatalog';

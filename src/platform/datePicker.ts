@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+
 import type { DatePicker, LocalDate } from '../services/DatePicker';
 import { callNative } from './callNative';
 

@@ -8,7 +8,9 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { errorCodes, pick, saveDocuments } from '@react-native-documents/picker';
+
 import type { Documents, PickedDocument } from '../services/Documents';
+import { logError } from '../utils/logError';
 import { callNative, getNativeErrorCode } from './callNative';
 
 async function catchCancellation<Result>(dialogResult: Promise<Result>): Promise<Result | null> {
@@ -37,7 +39,7 @@ async function withTemporaryFile<Result>(
  */
 async function truncateOverwrittenDocument(uri: string, text: string): Promise<void> {
   const savedText = await readFile(uri, 'utf8').catch((error: unknown) => {
-    console.warn('The provider does not allow reading the saved document back', error);
+    logError('Reading the saved document back', error);
     return text;
   });
   if (savedText.length > text.length) await writeFile(uri, text, 'utf8');
@@ -70,9 +72,8 @@ async function pickDocument(): Promise<PickedDocument | null> {
   // No type filter: mail and file apps save JSON under several MIME types.
   const responses = await catchCancellation(pick({ mode: 'open' }));
   if (!responses) return null;
-  const [{ uri, name, size }] = responses;
+  const [{ uri, size }] = responses;
   return {
-    name: name ?? '',
     sizeBytes: size,
     readText: async (maxBytes) =>
       size !== null && size > maxBytes ? null : callNative(() => readDocumentText(uri, maxBytes)),

@@ -1,4 +1,5 @@
 import { trigger } from 'react-native-haptic-feedback';
+
 import type { HapticEffect, Haptics } from '../services/Haptics';
 
 // `reject` would suit an error, but exists only from Android 11.

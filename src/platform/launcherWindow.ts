@@ -1,4 +1,5 @@
 import { AppState, BackHandler, Keyboard } from 'react-native';
+
 import type { LauncherWindow } from '../services/LauncherWindow';
 import { NativeLauncherWindow } from '../specs/NativeLauncherWindow';
 import { toUnsubscribe } from './toUnsubscribe';

@@ -1,4 +1,5 @@
 import LinearGradient from 'react-native-linear-gradient';
+
 import type { GradientViewProps, NativeViews, WidgetViewProps } from '../services/NativeViews';
 import NinekeyWidgetView from '../specs/NinekeyWidgetViewNativeComponent';
 

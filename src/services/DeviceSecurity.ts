@@ -1,4 +1,4 @@
-export type ScreenLockConfirmation = 'confirmed' | 'cancelled' | 'noScreenLock';
+type ScreenLockConfirmation = 'confirmed' | 'cancelled' | 'noScreenLock';
 
 export interface DeviceSecurity {
   createUuid(): string;

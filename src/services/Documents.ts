@@ -1,5 +1,4 @@
 export interface PickedDocument {
-  name: string;
   /** Null when the provider reports no size. */
   sizeBytes: number | null;
   /** Decodes the file as UTF-8. Resolves null, without decoding, if it exceeds `maxBytes`. */

@@ -1,6 +1,6 @@
 type Rgb = [red: number, green: number, blue: number];
 
-function parseHexColor(color: string): Rgb {
+function parseRgb(color: string): Rgb {
   const value = parseInt(color.slice(1, 7), 16);
   return [(value >> 16) & 0xff, (value >> 8) & 0xff, value & 0xff];
 }
@@ -16,8 +16,8 @@ export function setAlpha(color: string, alpha: number): string {
 
 /** Blends `overlay` into `base`. `amount` is 0 to 1. */
 export function mixColors(base: string, overlay: string, amount: number): string {
-  const overlayChannels = parseHexColor(overlay);
-  const channels = parseHexColor(base).map(
+  const overlayChannels = parseRgb(overlay);
+  const channels = parseRgb(base).map(
     (channel, index) => channel + ((overlayChannels[index] ?? channel) - channel) * amount,
   );
   return `#${channels.map(formatHexByte).join('')}`;
@@ -29,7 +29,7 @@ function linearizeChannel(channel: number): number {
 }
 
 function getLuminance(color: string): number {
-  const [red, green, blue] = parseHexColor(color);
+  const [red, green, blue] = parseRgb(color);
   return (
     0.2126 * linearizeChannel(red) +
     0.7152 * linearizeChannel(green) +

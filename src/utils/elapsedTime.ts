@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time';
 
-export interface ElapsedTime {
+interface ElapsedTime {
   unit: 'now' | 'minute' | 'hour' | 'day';
   count: number;
 }

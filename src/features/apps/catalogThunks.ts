@@ -4,7 +4,7 @@ import { groupBy } from '../../utils/collections';
 import { logError } from '../../utils/logError';
 import { createDeletionChange } from '../library/libraryChanges';
 import { recordChange } from '../storage/commitChange';
-import { forgetHiddenPackages } from '../vault/hiddenKeysThunks';
+import { pruneHiddenPackages } from '../vault/hiddenKeysThunks';
 import { getPackageKey, type AppEntry } from './appEntry';
 import { selectAppEntries } from './appsSelectors';
 import { appsUpserted, scanFinished } from './appsSlice';
@@ -35,7 +35,7 @@ const recordUninstalls =
         return entries.length > 0 ? createDeletionChange(entries.map(({ id }) => id)) : null;
       }),
     );
-    await dispatch(forgetHiddenPackages(packageRefs));
+    await dispatch(pruneHiddenPackages(packageRefs));
   };
 
 /** Deletes the absent packages that the system confirms as uninstalled. */

@@ -6,7 +6,7 @@ import type { Backup } from './backupSchema';
 import type { BackupProblem } from './parseBackup';
 import type { RestoreSummary } from './planRestore';
 
-export type BackupStage =
+type BackupStage =
   | { name: 'idle' | 'exporting' | 'picking' | 'restoring' }
   | { name: 'invalid'; problem: BackupProblem }
   | { name: 'review'; backup: Backup; summary: RestoreSummary }

@@ -34,7 +34,9 @@ export const exportBackup =
   };
 
 /** Resolves null when the user cancels. */
-async function pickAndParse(documents: Documents): Promise<ReturnType<typeof parseBackup> | null> {
+async function pickAndParseBackup(
+  documents: Documents,
+): Promise<ReturnType<typeof parseBackup> | null> {
   try {
     const document = await documents.pickDocument();
     if (!document) return null;
@@ -52,7 +54,7 @@ export const pickBackup =
   (): AsyncThunk =>
   async (dispatch, getState, { documents }) => {
     dispatch(stageEntered({ name: 'picking' }));
-    const { backup, problem } = (await pickAndParse(documents)) ?? {};
+    const { backup, problem } = (await pickAndParseBackup(documents)) ?? {};
     if (backup) {
       const { summary } = planRestore(backup, selectAppEntries(getState()), []);
       dispatch(stageEntered({ name: 'review', backup, summary }));

@@ -37,7 +37,10 @@ function findDuplicate(values: LocatedValue[]): LocatedValue | undefined {
   return undefined;
 }
 
-function findUnknown(references: LocatedValue[], ids: LocatedValue[]): LocatedValue | undefined {
+function findUnknownReference(
+  references: LocatedValue[],
+  ids: LocatedValue[],
+): LocatedValue | undefined {
   const knownIds = new Set(ids.map(({ value }) => value));
   return references.find(({ value }) => value !== null && !knownIds.has(value));
 }
@@ -58,8 +61,8 @@ function findReferenceProblem({ apps, shortcuts, folders, pins }: Backup): Backu
   if (duplicate) return { reason: 'duplicateValue', path: duplicate.path };
 
   const unknown =
-    findUnknown(pinnedIds, itemIds) ??
-    findUnknown(locateValues('apps', apps, 'folderId'), folderIds);
+    findUnknownReference(pinnedIds, itemIds) ??
+    findUnknownReference(locateValues('apps', apps, 'folderId'), folderIds);
   return unknown ? { reason: 'unknownReference', path: unknown.path } : null;
 }
 

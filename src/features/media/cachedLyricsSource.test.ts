@@ -1,5 +1,5 @@
 import { createSimulatedPhone } from '../../../dev/phone/createSimulatedPhone';
-import { CANNED_LRC } from '../../../test/lyrics.fake';
+import { SAMPLE_LRC } from '../../../test/lyrics.fake';
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import { AppDatabase } from '../../database/AppDatabase';
 import { createCachedLyricsSource } from './cachedLyricsSource';
@@ -26,7 +26,7 @@ test('a match is served from the cache a year later, also offline', async () => 
   phone.lyrics.setReply({ mode: 'failure' });
   phone.clock.skipTime(365 * DAY_MS);
 
-  expect(await findLyrics()).toBe(CANNED_LRC);
+  expect(await findLyrics()).toBe(SAMPLE_LRC);
 });
 
 test.each<[string, string, number | null, number]>([
@@ -47,8 +47,8 @@ test.each<[string, string, number | null, number]>([
 
 test.each([
   ['is cached for 7 days', 7 * DAY_MS - MINUTE_MS, null],
-  ['expires after 7 days', 7 * DAY_MS, CANNED_LRC],
-  ['expires when the clock is set back', -DAY_MS, CANNED_LRC],
+  ['expires after 7 days', 7 * DAY_MS, SAMPLE_LRC],
+  ['expires when the clock is set back', -DAY_MS, SAMPLE_LRC],
 ])('"no match" %s', async (_case, clockShiftMs, expectedLrc) => {
   const { phone, findLyrics } = await createCache();
   phone.lyrics.setReply({ mode: 'noMatch' });
@@ -67,7 +67,7 @@ test('a failure resolves null and is not cached', async () => {
 
   phone.lyrics.setReply({ mode: 'match' });
 
-  expect(await findLyrics()).toBe(CANNED_LRC);
+  expect(await findLyrics()).toBe(SAMPLE_LRC);
 });
 
 test('the 501st track evicts the first and no other', async () => {
@@ -77,7 +77,7 @@ test('the 501st track evicts the first and no other', async () => {
   phone.lyrics.setReply({ mode: 'failure' });
 
   expect(await findLyrics('Track 0')).toBeNull();
-  expect(await findLyrics('Track 1')).toBe(CANNED_LRC);
+  expect(await findLyrics('Track 1')).toBe(SAMPLE_LRC);
 });
 
 test('lyrics are found while the cache cannot be read or written', async () => {
@@ -85,5 +85,5 @@ test('lyrics are found while the cache cannot be read or written', async () => {
 
   phone.disk.setUnreadable('database', true);
 
-  expect(await findLyrics()).toBe(CANNED_LRC);
+  expect(await findLyrics()).toBe(SAMPLE_LRC);
 });

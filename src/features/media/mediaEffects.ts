@@ -2,8 +2,9 @@ import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { EffectScope } from '../../store/createEffectScope';
 import type { RootState } from '../../store/types';
 import { runDetached } from '../../utils/logError';
+import { subscribeToResult } from '../../utils/subscribeToResult';
 import { selectTopScreenKey } from '../navigation/navigationSlice';
-import { selectShouldFollowListener } from '../notifications/notificationsSelectors';
+import { selectShouldSubscribeToListener } from '../notifications/notificationsSelectors';
 import { selectIsOnboarding } from '../onboarding/onboardingSlice';
 import { selectHasNotificationAccess } from '../permissions/permissionsSlice';
 import { mediaOfferEnded } from '../settings/settingsSlice';
@@ -19,7 +20,7 @@ import {
 import { lyricsLoaded, sessionsChanged } from './mediaSlice';
 import { parseLrc } from './parseLrc';
 
-function followSessions({ dispatch, services: { mediaSessions } }: EffectScope): Unsubscribe {
+function subscribeToSessions({ dispatch, services: { mediaSessions } }: EffectScope): Unsubscribe {
   let isSnapshotNeeded = true;
   const unsubscribe = mediaSessions.subscribe((sessions) => {
     isSnapshotNeeded = false;
@@ -43,13 +44,10 @@ function loadLyrics({ dispatch, getState, services }: EffectScope, trackKey: str
 
   const serverSource = services.createLyricsSource(selectLyricsServerUrl(getState()));
   const source = createCachedLyricsSource(serverSource, services.database, services.clock);
-  let isCancelled = false;
-  void source.find(session.title, session.artist, session.durationMs).then((lrc) => {
-    if (!isCancelled) dispatch(lyricsLoaded({ trackKey, lines: parseLrc(lrc ?? '') }));
-  });
-  return () => {
-    isCancelled = true;
-  };
+  const lookup = source.find(session.title, session.artist, session.durationMs);
+  return subscribeToResult(lookup, (lrc) =>
+    dispatch(lyricsLoaded({ trackKey, lines: parseLrc(lrc ?? '') })),
+  );
 }
 
 function selectDisplayedOffer(state: RootState): string | undefined {
@@ -61,8 +59,8 @@ function selectDisplayedOffer(state: RootState): string | undefined {
 export function startMedia(scope: EffectScope): void {
   const { dispatch, observe } = scope;
 
-  observe(selectShouldFollowListener, (shouldFollow) =>
-    shouldFollow ? followSessions(scope) : undefined,
+  observe(selectShouldSubscribeToListener, (shouldSubscribe) =>
+    shouldSubscribe ? subscribeToSessions(scope) : undefined,
   );
   observe(selectHasNotificationAccess, (hasAccess) => {
     if (!hasAccess) dispatch(sessionsChanged([]));

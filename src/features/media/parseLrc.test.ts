@@ -85,15 +85,16 @@ describe('text', () => {
 });
 
 describe('256 KB of hostile input', () => {
-  const fillReply = (unit: string) => unit.repeat(Math.floor((256 * 1024) / unit.length));
+  const repeatToMaxReplyLength = (unit: string) =>
+    unit.repeat(Math.floor((256 * 1024) / unit.length));
 
   it.each([
-    ['opening brackets', fillReply('['), 0],
-    ['one number', `[${fillReply('9')}:00]`, 0],
-    ['spaces after a timestamp', `[0:0]${fillReply(' ')}x`, 1],
-    ['spaces in an offset tag', `[offset:${fillReply(' ')}x`, 0],
-    ['unclosed word timestamps', `[0:0]${fillReply('<0:0')}`, 1],
-    ['timestamps', fillReply('[00:0.0]'), 32_768],
+    ['opening brackets', repeatToMaxReplyLength('['), 0],
+    ['one number', `[${repeatToMaxReplyLength('9')}:00]`, 0],
+    ['spaces after a timestamp', `[0:0]${repeatToMaxReplyLength(' ')}x`, 1],
+    ['spaces in an offset tag', `[offset:${repeatToMaxReplyLength(' ')}x`, 0],
+    ['unclosed word timestamps', `[0:0]${repeatToMaxReplyLength('<0:0')}`, 1],
+    ['timestamps', repeatToMaxReplyLength('[00:0.0]'), 32_768],
   ])('parses %s', (_name, text, expectedLineCount) => {
     expect(parseLrc(text)).toHaveLength(expectedLineCount);
   });

@@ -42,5 +42,5 @@ export function parseLrc(text: string): LyricLine[] {
     for (const timeMs of timedLine.timesMs) lines.push({ timeMs, text: timedLine.text });
   }
   for (const line of lines) line.timeMs -= offsetMs;
-  return lines.sort((a, b) => a.timeMs - b.timeMs);
+  return lines.sort((first, second) => first.timeMs - second.timeMs);
 }

@@ -13,7 +13,7 @@ function getCurrentSpeed({ playbackState, playbackSpeed }: MediaSession): number
 }
 
 /** `elapsedMs` is the monotonic time. Returns null when the player reports no position. */
-export function getPositionMs(session: MediaSession, elapsedMs: number): number | null {
+function getPositionMs(session: MediaSession, elapsedMs: number): number | null {
   if (session.positionMs === null) return null;
   const progressMs = (elapsedMs - session.positionUpdatedAtElapsedMs) * getCurrentSpeed(session);
   return clamp(session.positionMs + progressMs, 0, session.durationMs ?? Infinity);

@@ -4,7 +4,7 @@ import { foregroundChanged, homePressed, itemLaunched, itemsDeleted } from '../.
 import type { RootState } from '../../store/types';
 import { isScreenRoute, type Route, type RouteName } from './routes';
 
-export interface Layer {
+interface Layer {
   key: number;
   route: Route;
   hasUnsavedChanges: boolean;

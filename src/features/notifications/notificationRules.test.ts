@@ -1,5 +1,5 @@
 import type { PostedNotification } from '../../services/NotificationListener';
-import { filterListable, getDismissalKeys } from './notificationRules';
+import { filterListableNotifications, getDismissalKeys } from './notificationRules';
 
 function createNotification(key: string, fields?: Partial<PostedNotification>): PostedNotification {
   return {
@@ -25,23 +25,25 @@ const FIRST_CHILD = createNotification('first', { groupKey: 'inbox' });
 const SECOND_CHILD = createNotification('second', { groupKey: 'inbox' });
 const GROUP = [SUMMARY, FIRST_CHILD, SECOND_CHILD];
 
-describe('filterListable', () => {
+describe('filterListableNotifications', () => {
   test('orders the newest first', () => {
     const older = createNotification('older', { postedAt: 1 });
     const newer = createNotification('newer', { postedAt: 2 });
-    expect(filterListable([older, newer])).toEqual([newer, older]);
+    expect(filterListableNotifications([older, newer])).toEqual([newer, older]);
   });
 
   test.each(['isOngoing', 'isMedia'])('leaves out a notification with %s', (flag) => {
-    expect(filterListable([createNotification('flagged', { [flag]: true })])).toEqual([]);
+    expect(filterListableNotifications([createNotification('flagged', { [flag]: true })])).toEqual(
+      [],
+    );
   });
 
   test('leaves out a summary that has children', () => {
-    expect(filterListable(GROUP)).toEqual([FIRST_CHILD, SECOND_CHILD]);
+    expect(filterListableNotifications(GROUP)).toEqual([FIRST_CHILD, SECOND_CHILD]);
   });
 
   test('keeps a summary that has no children', () => {
-    expect(filterListable([SUMMARY])).toEqual([SUMMARY]);
+    expect(filterListableNotifications([SUMMARY])).toEqual([SUMMARY]);
   });
 });
 

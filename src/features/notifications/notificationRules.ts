@@ -7,7 +7,9 @@ function getGroupKeysWithChildren(notifications: readonly PostedNotification[]):
 }
 
 /** Newest first, without ongoing and media notifications, or summaries that have children. */
-export function filterListable(notifications: readonly PostedNotification[]): PostedNotification[] {
+export function filterListableNotifications(
+  notifications: readonly PostedNotification[],
+): PostedNotification[] {
   const parentGroupKeys = getGroupKeysWithChildren(notifications);
   return notifications
     .filter(({ isOngoing, isMedia }) => !isOngoing && !isMedia)

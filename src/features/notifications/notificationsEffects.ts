@@ -5,7 +5,7 @@ import { TaskQueue } from '../../utils/TaskQueue';
 import { selectHasNotificationAccess } from '../permissions/permissionsSlice';
 import { refreshPermissions } from '../permissions/permissionsThunks';
 import { selectIsForeground } from '../system/systemSlice';
-import { selectShouldFollowListener } from './notificationsSelectors';
+import { selectShouldSubscribeToListener } from './notificationsSelectors';
 import { listenerDisconnected, listenerEventsReceived } from './notificationsSlice';
 import { refreshNotifications } from './notificationsThunks';
 import { subscribeInBatches } from './subscribeInBatches';
@@ -13,12 +13,12 @@ import { subscribeInBatches } from './subscribeInBatches';
 /** The events of one interval become one action, however many there are. */
 const BATCH_INTERVAL_MS = 100;
 
-function followNotifications({ dispatch, getState, services }: EffectScope): Unsubscribe {
+function subscribeToNotifications({ dispatch, getState, services }: EffectScope): Unsubscribe {
   // Events that arrive while a snapshot is being read are applied after it.
   const queue = new TaskQueue();
 
   const applyBatch = async (events: NotificationEvent[]) => {
-    if (!selectShouldFollowListener(getState())) return;
+    if (!selectShouldSubscribeToListener(getState())) return;
     // A snapshot includes the effect of every earlier event.
     if (events.some(({ type }) => type === 'invalidated')) await dispatch(refreshNotifications());
     else dispatch(listenerEventsReceived(events));
@@ -36,8 +36,8 @@ function followNotifications({ dispatch, getState, services }: EffectScope): Uns
 export function startNotifications(scope: EffectScope): void {
   const { dispatch, services, observe } = scope;
 
-  observe(selectShouldFollowListener, (shouldFollow) =>
-    shouldFollow ? followNotifications(scope) : undefined,
+  observe(selectShouldSubscribeToListener, (shouldSubscribe) =>
+    shouldSubscribe ? subscribeToNotifications(scope) : undefined,
   );
   observe(selectHasNotificationAccess, (hasAccess) => {
     if (!hasAccess) dispatch(listenerDisconnected());

@@ -8,15 +8,15 @@ import { selectHasNotificationAccess } from '../permissions/permissionsSlice';
 import { selectSettings } from '../settings/settingsSelectors';
 import { selectIsForeground } from '../system/systemSlice';
 import { selectIsPackageHidden } from '../vault/vaultSlice';
-import { filterListable } from './notificationRules';
+import { filterListableNotifications } from './notificationRules';
 
 const GLANCE_LIMIT = 5;
 
 export const selectIsListenerConnected = (state: RootState) => state.notifications.isConnected;
 export const selectMutedPackages = (state: RootState) => selectSettings(state).mutedPackages;
 
-/** In the background nothing is followed. A new snapshot catches up on resume. */
-export const selectShouldFollowListener = (state: RootState) =>
+/** There is no subscription in the background. A new snapshot is read on resume. */
+export const selectShouldSubscribeToListener = (state: RootState) =>
   selectIsForeground(state) && selectHasNotificationAccess(state);
 
 /** Every notification, hidden or not. A screen uses `selectVisibleNotifications`. */
@@ -25,7 +25,9 @@ export const selectActiveNotifications = (state: RootState) => state.notificatio
 export const selectVisibleNotifications = createAppSelector(
   [selectActiveNotifications, selectIsPackageHidden],
   (notifications, isPackageHidden) =>
-    filterListable(notifications).filter((notification) => !isPackageHidden(notification)),
+    filterListableNotifications(notifications).filter(
+      (notification) => !isPackageHidden(notification),
+    ),
 );
 
 /** One group for each app, the app with the newest notification first. */

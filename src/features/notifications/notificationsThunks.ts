@@ -8,7 +8,7 @@ import { getDismissalKeys } from './notificationRules';
 import {
   selectActiveNotifications,
   selectPostingApp,
-  selectShouldFollowListener,
+  selectShouldSubscribeToListener,
   selectVisibleNotifications,
 } from './notificationsSelectors';
 import {
@@ -25,7 +25,7 @@ export const refreshNotifications =
       logError('Reading notifications', error);
       return null;
     });
-    if (!selectShouldFollowListener(getState())) return;
+    if (!selectShouldSubscribeToListener(getState())) return;
     if (snapshot) {
       dispatch(snapshotReceived(snapshot));
     } else {

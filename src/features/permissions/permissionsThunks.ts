@@ -1,9 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import type { PermissionName } from '../../services/Permissions';
-import type { EffectScope } from '../../store/createEffectScope';
 import type { AsyncThunk } from '../../store/types';
 import { logError } from '../../utils/logError';
-import { selectIsForeground } from '../system/systemSlice';
 import { showToastOnFailure } from '../toast/toastThunks';
 import { grantsChecked } from './permissionsSlice';
 
@@ -31,10 +29,3 @@ export const openLauncherAppInfo =
     const request = permissions.openLauncherAppInfo();
     await dispatch(showToastOnFailure(request, i18n.t('permissions.openFailed')));
   };
-
-export function startPermissions({ dispatch, observe }: EffectScope): void {
-  // Android reports no change of a grant, and each is changed outside the launcher.
-  observe(selectIsForeground, (isForeground) => {
-    if (isForeground) void dispatch(refreshPermissions());
-  });
-}

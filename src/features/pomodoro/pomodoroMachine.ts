@@ -8,7 +8,7 @@ import type {
 
 export type TimerControl = 'start' | 'pause' | 'skip' | 'reset';
 
-export interface PhasePosition {
+interface PhasePosition {
   phase: TimedPhase;
   round: number;
   durationSec: number;
@@ -37,7 +37,7 @@ function getNextPosition(
   return createPosition(round >= settings.rounds ? 'longBreak' : 'shortBreak', round, settings);
 }
 
-function createRunning(
+function createRunningSession(
   position: PhasePosition,
   fromMs: number,
   remainingSec: number,
@@ -45,7 +45,7 @@ function createRunning(
   return { ...position, endsAt: fromMs + remainingSec * SECOND_MS };
 }
 
-function createPaused(
+function createPausedSession(
   { phase, ...progress }: PhasePosition,
   remainingSec: number,
 ): PomodoroSession {
@@ -85,8 +85,8 @@ function endPhase(
   const position = getPosition(session, settings);
   const next = getNextPosition(position, settings);
   return isRunning(session) && position.phase !== 'longBreak'
-    ? createRunning(next, endMs, next.durationSec)
-    : createPaused(next, next.durationSec);
+    ? createRunningSession(next, endMs, next.durationSec)
+    : createPausedSession(next, next.durationSec);
 }
 
 /** Passes every phase end up to `nowMs`. Returns `session` itself if there is none. */
@@ -116,9 +116,9 @@ export function applyControl(
 
   switch (control) {
     case 'start':
-      return isRunning(session) ? session : createRunning(position, nowMs, remainingSec);
+      return isRunning(session) ? session : createRunningSession(position, nowMs, remainingSec);
     case 'pause':
-      return isRunning(session) ? createPaused(position, remainingSec) : session;
+      return isRunning(session) ? createPausedSession(position, remainingSec) : session;
     case 'skip':
       return session.phase === 'idle' ? session : endPhase(session, settings, nowMs);
     case 'reset':
@@ -133,7 +133,7 @@ export function applySettings(
 ): PomodoroSession {
   if (session.phase !== 'paused' || session.remainingSec < session.durationSec) return session;
   const position = createPosition(session.pausedPhase, session.round, settings);
-  return createPaused(position, position.durationSec);
+  return createPausedSession(position, position.durationSec);
 }
 
 /** `session` and the phases that follow it by themselves, up to the long break. */

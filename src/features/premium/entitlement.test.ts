@@ -15,7 +15,11 @@ const createEntitlement = (status: Entitlement['status']): Entitlement => ({
   unsettledPurchase: null,
 });
 
-function applyAnswer(previous: Entitlement, purchasedPlans: Plan[], pendingPlans: Plan[] = []) {
+function applyStoreResponse(
+  previous: Entitlement,
+  purchasedPlans: Plan[],
+  pendingPlans: Plan[] = [],
+) {
   const storeEntitlement = {
     purchasedProductIds: purchasedPlans.map((plan) => PRODUCT_IDS[plan]),
     pendingProductIds: pendingPlans.map((plan) => PRODUCT_IDS[plan]),
@@ -33,11 +37,13 @@ describe('an answer of the store', () => {
     ['expired', ['yearly'], 'yearly'],
     ['lifetime', [], 'free'],
   ])('turns %s with the purchases %j into %s', (previousStatus, plans, expectedStatus) => {
-    expect(applyAnswer(createEntitlement(previousStatus), plans).status).toBe(expectedStatus);
+    expect(applyStoreResponse(createEntitlement(previousStatus), plans).status).toBe(
+      expectedStatus,
+    );
   });
 
   test('that lists a pending purchase unlocks nothing', () => {
-    const entitlement = applyAnswer(FREE_ENTITLEMENT, [], ['lifetime']);
+    const entitlement = applyStoreResponse(FREE_ENTITLEMENT, [], ['lifetime']);
 
     expect(getPremiumStatus(entitlement, 0)).toBe('pending');
     expect(isPremium(entitlement, 0)).toBe(false);

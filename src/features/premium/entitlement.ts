@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { PRODUCT_IDS, type StoreEntitlement } from '../../services/Billing';
 
-export const OFFLINE_GRACE_MS = 7 * DAY_MS;
+const OFFLINE_GRACE_MS = 7 * DAY_MS;
 const CHECK_INTERVAL_MS = DAY_MS;
 /** Shorter than a day, or a phone that is offline at the same hour each day would lose Premium. */
 const RETRY_INTERVAL_MS = HOUR_MS;
@@ -27,7 +27,7 @@ export const FREE_ENTITLEMENT: Entitlement = {
   unsettledPurchase: null,
 };
 
-function isPaying({ status }: Entitlement): boolean {
+function hasPaidPlan({ status }: Entitlement): boolean {
   return status === 'yearly' || status === 'lifetime';
 }
 
@@ -37,15 +37,15 @@ function getAgeMs(timeMs: number | null, nowMs: number): number {
 }
 
 export function isPremium(entitlement: Entitlement, nowMs: number): boolean {
-  return isPaying(entitlement) && getAgeMs(entitlement.checkedAt, nowMs) <= OFFLINE_GRACE_MS;
+  return hasPaidPlan(entitlement) && getAgeMs(entitlement.checkedAt, nowMs) <= OFFLINE_GRACE_MS;
 }
 
 /** `unverified`: paid for, but the store has not confirmed it within the grace period. */
-export type PremiumStatus = Entitlement['status'] | 'pending' | 'unverified';
+type PremiumStatus = Entitlement['status'] | 'pending' | 'unverified';
 
 export function getPremiumStatus(entitlement: Entitlement, nowMs: number): PremiumStatus {
   if (isPremium(entitlement, nowMs)) return entitlement.status;
-  if (isPaying(entitlement)) return 'unverified';
+  if (hasPaidPlan(entitlement)) return 'unverified';
   return entitlement.unsettledPurchase === 'pending' ? 'pending' : entitlement.status;
 }
 
@@ -60,7 +60,7 @@ export function isCheckDue(
 ): boolean {
   if (getAgeMs(attemptedAt, nowMs) < RETRY_INTERVAL_MS) return false;
   if (entitlement.unsettledPurchase) return true;
-  return isPaying(entitlement) && getAgeMs(entitlement.checkedAt, nowMs) >= CHECK_INTERVAL_MS;
+  return hasPaidPlan(entitlement) && getAgeMs(entitlement.checkedAt, nowMs) >= CHECK_INTERVAL_MS;
 }
 
 function getStatus(previous: Entitlement, { purchasedProductIds }: StoreEntitlement) {

@@ -14,7 +14,7 @@ export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: FREE_ENTITLEMENT,
   reducers: {
-    storeAnswered: (
+    storeEntitlementReceived: (
       state,
       { payload }: PayloadAction<{ storeEntitlement: StoreEntitlement; nowMs: number }>,
     ) => applyStoreEntitlement(state, payload.storeEntitlement, payload.nowMs),
@@ -27,7 +27,8 @@ export const entitlementSlice = createSlice({
   },
 });
 
-export const { storeAnswered, purchaseStarted, purchaseAbandoned } = entitlementSlice.actions;
+export const { storeEntitlementReceived, purchaseStarted, purchaseAbandoned } =
+  entitlementSlice.actions;
 
 export const selectEntitlement = (state: RootState) => state.entitlement;
 export const selectIsPremium = (state: RootState) =>

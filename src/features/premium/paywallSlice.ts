@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Product } from '../../services/Billing';
 import type { RootState } from '../../store/types';
-import { storeAnswered } from './entitlementSlice';
+import { storeEntitlementReceived } from './entitlementSlice';
 
 export type PaywallOperation = 'purchase' | 'restore';
 export type PaywallNotice =
@@ -48,7 +48,7 @@ export const paywallSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(storeAnswered, (state) => {
+    builder.addCase(storeEntitlementReceived, (state) => {
       // These describe an earlier answer of the store. The others describe what the user did.
       if (state.notice === 'unreachable' || state.notice === 'stillPending') state.notice = null;
     }),

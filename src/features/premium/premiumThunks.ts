@@ -5,7 +5,7 @@ import { getErrorCode } from '../../services/ServiceError';
 import type { AppThunk, AsyncThunk } from '../../store/types';
 import { logError } from '../../utils/logError';
 import { showToastOnFailure } from '../toast/toastThunks';
-import { purchaseAbandoned, purchaseStarted, storeAnswered } from './entitlementSlice';
+import { purchaseAbandoned, purchaseStarted, storeEntitlementReceived } from './entitlementSlice';
 import {
   checkStarted,
   operationEnded,
@@ -19,10 +19,10 @@ import {
 
 const SUBSCRIPTION_URL = `https://play.google.com/store/account/subscriptions?sku=${PRODUCT_IDS.yearly}&package=${APPLICATION_ID}`;
 
-const recordStoreAnswer =
+const recordStoreEntitlement =
   (storeEntitlement: StoreEntitlement): AppThunk =>
   (dispatch, _getState, { clock }) => {
-    dispatch(storeAnswered({ storeEntitlement, nowMs: clock.getNowMs() }));
+    dispatch(storeEntitlementReceived({ storeEntitlement, nowMs: clock.getNowMs() }));
   };
 
 /** If the store is unreachable, the last entitlement stays. */
@@ -36,7 +36,7 @@ export const checkEntitlement =
     try {
       const storeEntitlement = await billing.currentEntitlement();
       if (selectPaywall(getState()).latestCheck === check) {
-        dispatch(recordStoreAnswer(storeEntitlement));
+        dispatch(recordStoreEntitlement(storeEntitlement));
       }
     } catch (error) {
       logError('Checking the entitlement', error);
@@ -82,7 +82,7 @@ export const purchasePlan =
           dispatch(purchaseAbandoned());
           return result.status;
         }
-        dispatch(recordStoreAnswer(result.entitlement));
+        dispatch(recordStoreEntitlement(result.entitlement));
         return null;
       }),
     );
@@ -93,7 +93,7 @@ export const restorePurchases =
     dispatch(
       runOperation('restore', async () => {
         const storeEntitlement = await billing.restore();
-        dispatch(recordStoreAnswer(storeEntitlement));
+        dispatch(recordStoreEntitlement(storeEntitlement));
         if (storeEntitlement.purchasedProductIds.length > 0) return 'restored';
         return storeEntitlement.pendingProductIds.length > 0 ? 'stillPending' : 'nothingToRestore';
       }),

@@ -2,7 +2,7 @@ import type { ShortcutType } from './shortcut';
 
 export const MAX_TARGET_LENGTH = 2000;
 
-export type TargetError =
+type TargetError =
   | 'targetTooLong'
   | 'phoneNumberInvalid'
   | 'countryCodeMissing'
@@ -46,7 +46,7 @@ function parseLink(text: string): ParsedTarget {
   return { target: `${normalizedScheme}:${remainder}` };
 }
 
-export function parseWebAddress(text: string): ParsedTarget {
+function parseWebAddress(text: string): ParsedTarget {
   if (!/^https?:\/\//i.test(cleanPastedText(text))) return { error: 'webSchemeMissing' };
   const { target } = parseLink(text);
   return target && WEB_ADDRESS_PATTERN.test(target) ? { target } : { error: 'webAddressInvalid' };

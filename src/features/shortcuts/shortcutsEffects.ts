@@ -1,8 +1,9 @@
+import type { Unsubscribe } from '../../services/Unsubscribe';
 import { createAppSelector } from '../../store/createAppSelector';
 import type { EffectScope } from '../../store/createEffectScope';
-import type { Unsubscribe } from '../../services/Unsubscribe';
 import { removeDuplicates } from '../../utils/collections';
 import { logError } from '../../utils/logError';
+import { subscribeToResult } from '../../utils/subscribeToResult';
 import { selectAppEntries } from '../apps/appsSelectors';
 import { selectIsGranted } from '../permissions/permissionsSlice';
 import { selectHasHiddenPackages } from '../vault/vaultSlice';
@@ -49,13 +50,9 @@ function resolveTargets<Value>(
     }
   };
 
-  let isCancelled = false;
-  void Promise.all(targets.map(resolveTarget)).then(() => {
-    if (!isCancelled) onResolved(valuesByTarget);
-  });
-  return () => {
-    isCancelled = true;
-  };
+  return subscribeToResult(Promise.all(targets.map(resolveTarget)), () =>
+    onResolved(valuesByTarget),
+  );
 }
 
 export function startShortcuts({ dispatch, services, observe }: EffectScope): void {

@@ -124,7 +124,7 @@ export const unhidePackage = (packageRef: PackageRef) =>
   updateHiddenKeys((keys) => removePackages(keys, [packageRef]));
 
 /** For uninstalled packages. If the write fails they stay in the set, which exposes nothing. */
-export const forgetHiddenPackages =
+export const pruneHiddenPackages =
   (packageRefs: readonly PackageRef[]): AsyncThunk =>
   (dispatch) =>
     dispatch(writeHiddenKeys((keys) => removePackages(keys, packageRefs))).catch((error: unknown) =>

@@ -1,6 +1,6 @@
+import { HOUR_MS } from '../../constants/time';
 import { getLockoutDurationMs, getLockoutRemainingMs, NO_FAILURES } from './lockout';
 
-const HOUR_MS = 3_600_000;
 const FIFTH_FAILURE = { failedAttempts: 5, lastFailureAt: { elapsedMs: HOUR_MS, bootCount: 7 } };
 
 test.each([

@@ -28,7 +28,7 @@ export const setPasskey =
 
 export type PasskeyCheck = 'correct' | 'incorrect' | 'lockedOut' | 'failed';
 
-const verifyAndCount =
+const verifyAndRecordAttempt =
   (passkey: string): AsyncThunk<PasskeyCheck> =>
   async (dispatch, _getState, { clock, secureStorage, security }) => {
     const config = await readVaultConfig(secureStorage);
@@ -51,7 +51,7 @@ export const checkPasskey =
   (passkey: string): AsyncThunk<PasskeyCheck> =>
   async (dispatch, _getState, { writeQueue }) => {
     try {
-      return await writeQueue.run(() => dispatch(verifyAndCount(passkey)));
+      return await writeQueue.run(() => dispatch(verifyAndRecordAttempt(passkey)));
     } catch (error) {
       logError('Checking the passkey', error);
       return 'failed';

@@ -9,7 +9,7 @@ import { VAULT_CONFIG_KEY } from './vaultConfig';
 import { passkeyStateChanged } from './vaultSlice';
 
 /** Resolves true if the user passed the phone's screen lock, or if the phone has none. */
-const confirmOwner =
+const confirmDeviceOwner =
   (): AsyncThunk<boolean> =>
   async (dispatch, _getState, { security }) => {
     try {
@@ -25,7 +25,7 @@ const confirmOwner =
 export const resetVault =
   (): AsyncThunk =>
   async (dispatch, _getState, { secureStorage, writeQueue }) => {
-    if (!(await dispatch(confirmOwner()))) return;
+    if (!(await dispatch(confirmDeviceOwner()))) return;
     // In this order, so that an interruption never leaves hidden apps with no passkey.
     if (!(await dispatch(unhideAllPackages()))) return;
     const removal = writeQueue.run(() => secureStorage.removeItem(VAULT_CONFIG_KEY));

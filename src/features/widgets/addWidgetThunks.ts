@@ -15,7 +15,7 @@ import { editStacks, releaseWidgetId } from './widgetsThunks';
 type BindStep = (widgetId: number) => Promise<WidgetProvider | null>;
 
 /** Resolves true if the widget was stored. */
-const configureAndStore =
+const configureAndStoreWidget =
   (widgetId: number, provider: WidgetProvider, stackId: string | null): AsyncThunk<boolean> =>
   async (dispatch, getState, { security, widgetHost }) => {
     if (selectIsPackageHidden(getState())(provider)) {
@@ -36,14 +36,14 @@ const configureAndStore =
   };
 
 /** Allocates an id, and releases it again unless the widget ends up stored. */
-const allocateAndPlace =
+const allocateAndStoreWidget =
   (bind: BindStep, stackId: string | null): AsyncThunk =>
   async (dispatch, _getState, { widgetHost }) => {
     const widgetId = await widgetHost.allocateWidgetId();
     let isStored = false;
     try {
       const provider = await bind(widgetId);
-      if (provider) isStored = await dispatch(configureAndStore(widgetId, provider, stackId));
+      if (provider) isStored = await dispatch(configureAndStoreWidget(widgetId, provider, stackId));
     } finally {
       if (!isStored) dispatch(releaseWidgetId(widgetId));
     }
@@ -58,12 +58,12 @@ const runAddition =
       return;
     }
     dispatch(additionStarted());
-    const addition = dispatch(allocateAndPlace(bind, stackId));
+    const addition = dispatch(allocateAndStoreWidget(bind, stackId));
     await dispatch(showToastOnFailure(addition, i18n.t('widgets.addFailed')));
     dispatch(additionEnded());
   };
 
-async function pickWithSystem(widgetHost: WidgetHost, widgetId: number) {
+async function pickWidgetWithSystem(widgetHost: WidgetHost, widgetId: number) {
   try {
     if (!(await widgetHost.pickWidget(widgetId))) return 'cancelled';
   } catch (error) {
@@ -79,7 +79,7 @@ export const addWidget =
   (stackId: string | null): AsyncThunk =>
   (dispatch, _getState, { widgetHost }) => {
     const bind: BindStep = async (widgetId) => {
-      const result = await pickWithSystem(widgetHost, widgetId);
+      const result = await pickWidgetWithSystem(widgetHost, widgetId);
       if (result === 'cancelled') return null;
       if (result !== 'unbound') return result;
       // An unbound id does not tell which widget was picked, so the launcher has to ask.

@@ -21,7 +21,7 @@ export const selectVisibleWidgets = createAppSelector([selectVisibleStacks], lis
 export const selectCanAddWidget = (state: RootState) =>
   selectIsPremium(state) || selectVisibleWidgets(state).length < FREE_WIDGET_LIMIT;
 
-export type WidgetStatus = BindingStatus | 'loading' | 'locked';
+type WidgetStatus = BindingStatus | 'loading' | 'locked';
 
 function selectIsWidgetLocked(state: RootState, widget: WidgetSlot): boolean {
   if (selectIsPremium(state)) return false;

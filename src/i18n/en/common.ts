@@ -40,29 +40,5 @@ export const common = {
     full: "Couldn't save: your phone's storage is full",
     saveFailed: "Couldn't save. Please try again",
     restore: 'Restore a backup',
-    issues: {
-      databaseDamaged: {
-        title: 'Your saved setup was damaged',
-        detail:
-          'Pins, folders, shortcuts, to-dos and widgets start afresh. Hidden apps stay hidden, and the damaged file was kept.',
-      },
-      databaseUnavailable: {
-        title: "Your saved setup can't be opened",
-        detail:
-          "You can open apps, but changes can't be saved. Free up some space, then restart your phone.",
-      },
-      settingsDamaged: {
-        title: 'Some settings were damaged',
-        detail: 'Those are back at their defaults. The damaged copy was kept.',
-      },
-      settingsUnreadable: {
-        title: "Your settings can't be read",
-        detail: 'Defaults are in use, and changes last only until you restart your phone.',
-      },
-      writeFailed: {
-        title: 'Recent changes were not saved',
-        detail: "Your phone's storage may be full. Free up some space, and Ninekey will try again.",
-      },
-    },
   },
 } as const;

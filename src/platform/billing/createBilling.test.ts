@@ -1,4 +1,5 @@
 import type { EventSubscription } from 'react-native';
+
 import { PRODUCT_IDS } from '../../services/Billing';
 import type { PlayPurchase } from '../../specs/NativePlayBilling';
 import { createBilling, type PlayStore } from './createBilling';

@@ -5,7 +5,7 @@ import { createDatabase, type SqliteConnection } from './createDatabase';
 function setUpDatabase() {
   const executedSql: string[] = [];
   let isInTransaction = false;
-  const execute = async (sql: string) => {
+  const executeSql = async (sql: string) => {
     if (sql === 'ROLLBACK' && !isInTransaction) throw new Error('cannot rollback');
     executedSql.push(sql);
     if (sql === 'BEGIN IMMEDIATE') isInTransaction = true;
@@ -14,9 +14,9 @@ function setUpDatabase() {
     if (sql === 'FILL DISK') throw new Error('database or disk is full');
   };
   const connection: SqliteConnection = {
-    execAsync: execute,
-    runAsync: (sql: string) => execute(sql).then(() => ({ changes: 1, lastInsertRowId: 1 })),
-    getAllAsync: (sql: string) => execute(sql).then(() => []),
+    execAsync: executeSql,
+    runAsync: (sql: string) => executeSql(sql).then(() => ({ changes: 1, lastInsertRowId: 1 })),
+    getAllAsync: (sql: string) => executeSql(sql).then(() => []),
     isInTransactionAsync: async () => isInTransaction,
   };
   return { database: createDatabase(connection, createNativeCallQueue()), executedSql };

@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
+
 import type { Database, SqlStatement } from '../../services/Database';
 import type { NativeCallQueue } from '../nativeCallQueue';
 

@@ -1,5 +1,6 @@
 import { exists, moveFile } from '@dr.pogodin/react-native-fs';
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
 import type { DatabaseFile } from '../../services/Database';
 import { createNativeCallQueue } from '../nativeCallQueue';
 import { createDatabase } from './createDatabase';

@@ -1,4 +1,5 @@
 import { PermissionsAndroid } from 'react-native';
+
 import type { Permissions } from '../../services/Permissions';
 import { NativePermissions } from '../../specs/NativePermissions';
 import { callNative } from '../callNative';

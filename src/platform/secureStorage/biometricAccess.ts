@@ -1,4 +1,5 @@
 import type { StorageMetadata } from 'react-native-sensitive-info';
+
 import type { BiometricAccess } from '../../services/SecureStorage';
 import { getErrorMessage, getNativeErrorCode } from '../callNative';
 

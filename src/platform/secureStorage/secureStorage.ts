@@ -4,6 +4,7 @@ import {
   getSupportedSecurityLevels,
   setItem,
 } from 'react-native-sensitive-info';
+
 import type { BiometricPrompt, SecureStorage } from '../../services/SecureStorage';
 import { NativeDeviceSecurity } from '../../specs/NativeDeviceSecurity';
 import { callNative } from '../callNative';

@@ -9,6 +9,7 @@ import notifee, {
   type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
+
 import type { TimerNotification } from '../../services/TimerAlerts';
 import type { ScheduledAlert, TimerNotifier } from './TimerNotifier';
 

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+
 import type { TimerAlerts } from '../../services/TimerAlerts';
 import { NativeLauncherWindow } from '../../specs/NativeLauncherWindow';
 import { callNative } from '../callNative';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { SelfClosingLayer } from '../../components/SelfClosingLayer';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { deleteItem } from '../../features/library/libraryChanges';
 import { selectVisibleItem } from '../../features/library/librarySelectors';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 
 /** Confirms the deletion of a shortcut or a folder. */
 export function DeleteItemSheet({ itemId }: { itemId: string }) {

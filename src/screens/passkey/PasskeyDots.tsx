@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
-import { useTranslation } from 'react-i18next';
 
 import { MIN_PASSKEY_LENGTH } from '../../features/vault/vaultConfig';
 import { RADIUS, SPACING } from '../../theme/scales';

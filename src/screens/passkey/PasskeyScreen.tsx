@@ -10,6 +10,7 @@ import type { PasskeyState } from '../../features/vault/vaultSlice';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLayer } from '../../hooks/useLayer';
 import { useServices } from '../../hooks/useServices';
+import { subscribeToResult } from '../../utils/subscribeToResult';
 import { completeIntent } from './completeIntent';
 import { PasskeySetup } from './PasskeySetup';
 import { PasskeyUnlock } from './PasskeyUnlock';
@@ -34,13 +35,7 @@ export function PasskeyScreen({ intent }: { intent: PasskeyIntent }) {
   // Secure storage is unreadable while the phone is locked, so only a read in the foreground counts.
   useEffect(() => {
     if (status !== 'loading' || !isVisible) return undefined;
-    let isCurrent = true;
-    void dispatch(loadPasskeyState()).then((state) => {
-      if (isCurrent) setStatus(state.status);
-    });
-    return () => {
-      isCurrent = false;
-    };
+    return subscribeToResult(dispatch(loadPasskeyState()), (state) => setStatus(state.status));
   }, [dispatch, isVisible, status]);
 
   const isChanging = intent.type === 'changePasskey';

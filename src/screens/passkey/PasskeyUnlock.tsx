@@ -55,11 +55,11 @@ export function PasskeyUnlock({ onUnlocked }: { onUnlocked: () => void }) {
   });
   useEffect(() => handleMount(), []);
 
-  const attemptsLeft = ATTEMPTS_BEFORE_LOCKOUT - failures.failedAttempts;
+  const remainingAttemptCount = ATTEMPTS_BEFORE_LOCKOUT - failures.failedAttempts;
   const getErrorMessage = () => {
     if (lastCheck === 'failed') return t('vault.unlock.failed');
-    if (lastCheck === 'incorrect' && attemptsLeft > 0)
-      return t('vault.unlock.incorrect', { count: attemptsLeft });
+    if (lastCheck === 'incorrect' && remainingAttemptCount > 0)
+      return t('vault.unlock.incorrect', { count: remainingAttemptCount });
     return null;
   };
   const errorMessage = getErrorMessage();

@@ -33,7 +33,7 @@ export function NumberStepper({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const value = Math.round(Number(text)) || 0;
-  const stepBy = (step: number) => onChange(String(clamp(value + step, 1, maximum)));
+  const stepValue = (step: number) => onChange(String(clamp(value + step, 1, maximum)));
 
   return (
     <View>
@@ -50,7 +50,7 @@ export function NumberStepper({
           icon={Minus}
           label={t('pomodoro.settings.decrease', { label })}
           isDisabled={value <= 1}
-          onPress={() => stepBy(-1)}
+          onPress={() => stepValue(-1)}
         />
         <View
           style={[styles.field, { borderColor: errorMessage ? colors.danger : colors.outline }]}
@@ -69,7 +69,7 @@ export function NumberStepper({
           icon={Plus}
           label={t('pomodoro.settings.increase', { label })}
           isDisabled={value >= maximum}
-          onPress={() => stepBy(1)}
+          onPress={() => stepValue(1)}
         />
       </View>
       {errorMessage ? <InlineMessage tone="error" text={errorMessage} /> : null}

@@ -69,7 +69,7 @@ export function StackEditor({ stack, previousId, nextId }: StackEditorProps) {
   const dispatch = useAppDispatch();
   const name = stack.widgets.map(({ label }) => label).join(', ');
   const applyEdit = (edit: Parameters<typeof editStacks>[0]) => void dispatch(editStacks(edit));
-  const swapWith = (otherId = stack.id) =>
+  const swapWithStack = (otherId = stack.id) =>
     applyEdit((stacks) => swapStacks(stacks, stack.id, otherId));
 
   return (
@@ -92,13 +92,13 @@ export function StackEditor({ stack, previousId, nextId }: StackEditorProps) {
             icon={ArrowUp}
             label={t('widgets.moveUp', { name })}
             isDisabled={!previousId}
-            onPress={() => swapWith(previousId)}
+            onPress={() => swapWithStack(previousId)}
           />
           <IconButton
             icon={ArrowDown}
             label={t('widgets.moveDown', { name })}
             isDisabled={!nextId}
-            onPress={() => swapWith(nextId)}
+            onPress={() => swapWithStack(nextId)}
           />
         </View>
         {stack.widgets.map((widget) => (

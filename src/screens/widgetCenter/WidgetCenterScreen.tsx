@@ -1,8 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
 
 import { AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
@@ -13,11 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenContent';
 import { selectIsPremium } from '../../features/premium/entitlementSlice';
 import { addWidget } from '../../features/widgets/addWidgetThunks';
-import {
-  FREE_WIDGET_LIMIT,
-  listWidgets,
-  type WidgetStack,
-} from '../../features/widgets/widgetLayout';
+import { FREE_WIDGET_LIMIT } from '../../features/widgets/widgetLayout';
 import {
   selectIsAddingWidget,
   selectVisibleStacks,
@@ -26,6 +21,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { StackEditor } from './StackEditor';
 import { StackPager } from './StackPager';
+import { useScrollToNewStack } from './useScrollToNewStack';
 
 function Footer() {
   const { t } = useTranslation();
@@ -48,24 +44,6 @@ function Footer() {
       />
     </>
   );
-}
-
-/** Scrolls to a widget that was added in a new stack, since that is below all the others. */
-function useScrollToNewStack(stacks: readonly WidgetStack[]) {
-  const listRef = useRef<FlatList<WidgetStack>>(null);
-  const stackCount = stacks.length;
-  const widgetCount = listWidgets(stacks).length;
-  const laidOutCounts = useRef({ stackCount, widgetCount });
-
-  const handleContentSizeChange = (_width: number, contentHeight: number) => {
-    const previous = laidOutCounts.current;
-    laidOutCounts.current = { stackCount, widgetCount };
-    if (stackCount > previous.stackCount && widgetCount > previous.widgetCount) {
-      listRef.current?.scrollToOffset({ offset: contentHeight });
-    }
-  };
-
-  return [listRef, handleContentSizeChange] as const;
 }
 
 export function WidgetCenterScreen() {
