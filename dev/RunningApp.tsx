@@ -1,4 +1,5 @@
 import { memo, useMemo, useSyncExternalStore } from 'react';
+
 import { App } from '../src/App';
 import type { LauncherRunner } from './launcherRunner';
 import { getSafeAreaMetrics, type DisplaySize } from './phone/display';

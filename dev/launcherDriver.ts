@@ -1,10 +1,11 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+
 import type { AppEntry } from '../src/features/apps/appEntry';
 import { selectAppEntries } from '../src/features/apps/appsSelectors';
 import { routeOpened } from '../src/features/navigation/navigationSlice';
 import type { Route } from '../src/features/navigation/routes';
 import { pressHomeKey } from '../src/features/search/searchThunks';
-import type { DigitKey } from '../src/services/LauncherWindow';
+import type { DigitKey, KeypadKey } from '../src/services/LauncherWindow';
 import type { AppDispatch } from '../src/store/types';
 import type { LauncherRunner } from './launcherRunner';
 import type { SimulatedPhone } from './phone/createSimulatedPhone';
@@ -36,6 +37,10 @@ export function createLauncherDriver(phone: SimulatedPhone, runner: LauncherRunn
     /** Types into Home's input through the store, so that Home need not be mounted yet. */
     typeDigits: (digits: string): void =>
       [...digits].forEach((digit) => dispatch(pressHomeKey(digit as DigitKey))),
+
+    /** Presses `digits` and OK on the hardware keys, which reach whichever layer is on top. */
+    submitHardwareDigits: (digits: string): void =>
+      [...digits, 'ok'].forEach((key) => phone.window.pressHardwareKey(key as KeypadKey)),
 
     /** The persisted slices are otherwise written on a timer, and a restart would lose them. */
     flushPersistedState: () =>

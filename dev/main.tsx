@@ -1,9 +1,10 @@
 import { createRoot } from 'react-dom/client';
+
 import { createLauncherRunner } from './launcherRunner';
 import { loadFonts } from './preview/loadFonts';
 import { openPhone } from './preview/openPhone';
-import { Preview } from './preview/Preview';
 import { prepareLauncher } from './preview/prepareLauncher';
+import { Preview } from './preview/Preview';
 import { parseQueryOptions } from './preview/queryOptions';
 import { keepPhoneSaved, loadSavedPhone } from './preview/savedPhone';
 import { suppressStrayClicks } from './preview/suppressStrayClicks';

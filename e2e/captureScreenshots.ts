@@ -2,6 +2,7 @@ import type { Browser } from '@playwright/test';
 import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+
 import { groupIntoSheets, writeContactSheet, type Screenshot } from './screenshots/contactSheet';
 import { VARIANTS, type Variant } from './screenshots/variants';
 import { launchChromium } from './support/chromium';
@@ -70,7 +71,7 @@ async function captureScreenshot(
   }
 }
 
-async function captureAll(browser: Browser, baseURL: string, captures: readonly Capture[]) {
+async function captureScreenshots(browser: Browser, baseURL: string, captures: readonly Capture[]) {
   const screenshots: (Screenshot | null)[] = [];
   const queue = captures.entries();
   const drainQueue = async () => {
@@ -110,7 +111,7 @@ async function main(): Promise<void> {
     const captures = scenarios.flatMap((scenario) =>
       variants.map(([variantName, variant]) => ({ scenario, variantName, variant })),
     );
-    await writeContactSheets(browser, await captureAll(browser, server.url, captures));
+    await writeContactSheets(browser, await captureScreenshots(browser, server.url, captures));
   } finally {
     await browser.close();
     await server.close();

@@ -1,4 +1,5 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
+
 import { collectErrors, openPreview, type PreviewQuery } from './support/previewPage';
 import { createTouchscreen, type Touchscreen } from './support/touchscreen';
 

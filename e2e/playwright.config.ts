@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+
 import { DISPLAY_SIZES } from '../dev/phone/display';
 import { findChromium } from './support/chromium';
 

@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+
 import { expect, test } from './fixtures';
 import { findSmallTouchTargets } from './support/touchTargets';
 

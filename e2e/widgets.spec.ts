@@ -9,7 +9,7 @@ const STACK_POINT = { x: 320, y: 240 };
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
-async function getTop(page: Page, text: string): Promise<number> {
+async function getTextTop(page: Page, text: string): Promise<number> {
   return (await page.getByText(text).boundingBox())?.y ?? NaN;
 }
 
@@ -46,11 +46,11 @@ test('a vertical drag that starts on a stack scrolls the list', async ({
 }) => {
   await page.setViewportSize({ width: 384, height: 480 });
   await openScenario('widgets-premium');
-  const initialTop = await getTop(page, 'Design review');
+  const initialTop = await getTextTop(page, 'Design review');
 
   await touch.swipe(STACK_POINT, 'up', 120);
 
-  await expect.poll(() => getTop(page, 'Design review')).toBeLessThan(initialTop - 50);
+  await expect.poll(() => getTextTop(page, 'Design review')).toBeLessThan(initialTop - 50);
 });
 
 test('edit mode unstacks, resizes, reorders and removes', async ({ page, touch, openScenario }) => {
@@ -71,7 +71,7 @@ test('edit mode unstacks, resizes, reorders and removes', async ({ page, touch, 
   await expect(page.getByText('2 of 3 free widgets in use')).toBeVisible();
   // Half of the large preset and a part of the medium one lie between the two titles.
   expect(
-    (await getTop(page, 'Partly cloudy')) - (await getTop(page, 'Design review')),
+    (await getTextTop(page, 'Partly cloudy')) - (await getTextTop(page, 'Design review')),
   ).toBeGreaterThan(240);
 });
 

@@ -1,5 +1,6 @@
 // Checks the parts of the Android build that need no Android SDK.
 import { mkdirSync, rmSync } from 'node:fs';
+
 import { checkManifest } from './android/checkManifest';
 import { checkNativeModules } from './android/checkNativeModules';
 import { checkReleaseBundle } from './android/checkReleaseBundle';

@@ -1,7 +1,9 @@
 import type { LyricsSourceFactory } from '../src/services/LyricsSource';
 import { ServiceError } from '../src/services/ServiceError';
 
-export const CANNED_LRC = [
+export const LYRICS_SERVER_URL = 'https://lyrics.example.com';
+
+export const SAMPLE_LRC = [
   '[00:12.40]First line of the song',
   '[00:24.00]Second line, a little higher',
   '[00:31.50]The kettle sings, the window glows',
@@ -17,7 +19,7 @@ export const CANNED_LRC = [
 
 /** `failure` stands for a timeout, an offline device or a refusal. */
 export const LYRICS_MODES = ['match', 'noMatch', 'failure'] as const;
-export type LyricsMode = (typeof LYRICS_MODES)[number];
+type LyricsMode = (typeof LYRICS_MODES)[number];
 
 export interface LyricsReply {
   mode: LyricsMode;
@@ -34,7 +36,7 @@ export interface LyricsRequest {
 
 export function createFakeLyrics() {
   const requests: LyricsRequest[] = [];
-  let reply: LyricsReply = { mode: 'match', lrc: CANNED_LRC, delayMs: 0 };
+  let reply: LyricsReply = { mode: 'match', lrc: SAMPLE_LRC, delayMs: 0 };
 
   const createSource: LyricsSourceFactory = (serverUrl) => ({
     async find(title, artist, durationMs) {

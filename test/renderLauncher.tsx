@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import initSqlJs from 'sql.js';
+
 import { createLauncherDriver } from '../dev/launcherDriver';
 import { createLauncherRunner } from '../dev/launcherRunner';
 import {
@@ -7,14 +8,13 @@ import {
   type SimulatedPhone,
   type SimulatedPhoneOptions,
 } from '../dev/phone/createSimulatedPhone';
-import { DISPLAY_SIZES, type DisplaySize } from '../dev/phone/display';
+import { DISPLAY_SIZES } from '../dev/phone/display';
 import { RunningApp } from '../dev/RunningApp';
 import type { Route } from '../src/features/navigation/routes';
 import { onboardingSkipped } from '../src/features/onboarding/onboardingSlice';
 
 export interface RenderLauncherOptions extends SimulatedPhoneOptions {
   isOnboardingCompleted?: boolean;
-  displaySize?: DisplaySize;
   /** Runs before the launcher first starts. */
   preparePhone?: (phone: SimulatedPhone) => unknown;
 }
@@ -34,7 +34,7 @@ async function advanceTime(durationMs: number): Promise<void> {
  * Runs `action` on the phone or the store, then everything that it causes without time passing.
  * A promise that `action` returns is awaited, so it must not wait for a dialog or a timer.
  */
-async function perform(action: () => unknown): Promise<void> {
+async function runAction(action: () => unknown): Promise<void> {
   await act(async () => void (await action()));
   await advanceTime(0);
 }
@@ -42,7 +42,7 @@ async function perform(action: () => unknown): Promise<void> {
 /** A key acts on touch-down through a native gesture, so it is pressed as TalkBack presses it. */
 function activateKey(label: string, actionName: 'activate' | 'longpress'): Promise<void> {
   const key = within(screen.getByTestId('keypad')).getByRole('button', { name: label });
-  return perform(() => fireEvent(key, 'accessibilityAction', { nativeEvent: { actionName } }));
+  return runAction(() => fireEvent(key, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
 async function pressDigits(digits: string): Promise<void> {
@@ -52,7 +52,7 @@ async function pressDigits(digits: string): Promise<void> {
 function fireButtonEvent(name: string | RegExp, eventName: 'press' | 'longPress'): Promise<void> {
   const button = screen.getByRole('button', { name });
   // A handler's promise may wait for a system dialog, so it is not awaited.
-  return perform(() => void fireEvent(button, eventName));
+  return runAction(() => void fireEvent(button, eventName));
 }
 
 /** The accessible names of Home's results, first result first. */
@@ -65,7 +65,6 @@ function getResultLabels(): string[] {
 /** Renders the whole app on a simulated phone, under Jest's fake timers. */
 export async function renderLauncher({
   isOnboardingCompleted = true,
-  displaySize = DISPLAY_SIZES.phone,
   preparePhone,
   ...phoneOptions
 }: RenderLauncherOptions = {}) {
@@ -76,13 +75,13 @@ export async function renderLauncher({
   const phone = createSimulatedPhone(phoneOptions);
   const runner = createLauncherRunner(phone);
   const driver = createLauncherDriver(phone, runner);
-  const restartProcess = () => perform(runner.restartLauncher);
+  const restartProcess = () => runAction(runner.restartLauncher);
   renderedPhones.push(phone);
 
   await preparePhone?.(phone);
   await restartProcess();
-  if (isOnboardingCompleted) await perform(() => driver.dispatch(onboardingSkipped()));
-  render(<RunningApp runner={runner} {...displaySize} />);
+  if (isOnboardingCompleted) await runAction(() => driver.dispatch(onboardingSkipped()));
+  render(<RunningApp runner={runner} {...DISPLAY_SIZES.phone} />);
   await advanceTime(0);
 
   return {
@@ -93,17 +92,17 @@ export async function renderLauncher({
     },
     getResultLabels,
     advanceTime,
-    perform,
+    runAction,
     restartProcess,
     pressDigits,
     pressKey: (label: 'Delete' | 'OK' | 'Menu') => activateKey(label, 'activate'),
     longPressKey: (label: 'Delete') => activateKey(label, 'longpress'),
     pressButton: (name: string | RegExp) => fireButtonEvent(name, 'press'),
     longPressButton: (name: string | RegExp) => fireButtonEvent(name, 'longPress'),
-    pressHome: () => perform(() => phone.window.pressHome()),
-    pressBack: () => perform(() => phone.window.pressBack()),
-    answerDialog: (answer: string | null) => perform(() => phone.dialogs.answerDialog(answer)),
-    openRoute: (route: Route) => perform(() => driver.openRoute(route)),
+    pressHome: () => runAction(() => phone.window.pressHome()),
+    pressBack: () => runAction(() => phone.window.pressBack()),
+    answerDialog: (answer: string | null) => runAction(() => phone.dialogs.answerDialog(answer)),
+    openRoute: (route: Route) => runAction(() => driver.openRoute(route)),
   };
 }
 

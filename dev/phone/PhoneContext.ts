@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../src/services/Unsubscribe';
 /** The JSON state of each fake, by the name that it passed to `createState`. */
 export type PhoneState = Record<string, object>;
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   emit: (event: Event) => void;
   subscribe: (listener: (event: Event) => void) => Unsubscribe;
 }

@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '../../src/constants/time';
 import { PRODUCT_IDS } from '../../src/services/Billing';
 import type { Services } from '../../src/services/Services';
 import { SLOW_REPLY_MS } from '../billing.fake';
 import { createSimulatedPhone, type SimulatedPhone } from './createSimulatedPhone';
 
-const MINUTE_MS = 60_000;
 const PROMPT = { title: 'Unlock', cancelLabel: 'Cancel' };
 
 let phone: SimulatedPhone;

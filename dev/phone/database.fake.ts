@@ -1,4 +1,5 @@
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+
 import type { Database, DatabaseFile, SqlStatement } from '../../src/services/Database';
 import { ServiceError } from '../../src/services/ServiceError';
 import type { Disk } from './disk';
@@ -38,7 +39,7 @@ function commitStatements(connection: SqlJsDatabase, statements: readonly SqlSta
   }
 }
 
-export interface DatabaseOptions {
+interface DatabaseOptions {
   fileBytes?: Uint8Array | null;
   /** Where a browser loads SQLite's WebAssembly module from. Node finds it without one. */
   sqlWasmUrl?: string;
@@ -81,7 +82,7 @@ export function createFakeDatabaseFile(
       const openedGeneration = fileGeneration;
       disk.assertReadable('database');
 
-      function connect(): SqlJsDatabase {
+      function getCurrentConnection(): SqlJsDatabase {
         if (openedGeneration !== fileGeneration) throw new Error('The database is closed');
         return getConnection(sqlJs);
       }
@@ -89,12 +90,12 @@ export function createFakeDatabaseFile(
       return {
         async queryRows<Row>(statement: SqlStatement) {
           disk.assertReadable('database');
-          return runSql(() => selectRows<Row>(connect(), statement));
+          return runSql(() => selectRows<Row>(getCurrentConnection(), statement));
         },
 
         async executeTransaction(statements) {
           disk.beginWrite('database');
-          runSql(() => commitStatements(connect(), statements));
+          runSql(() => commitStatements(getCurrentConnection(), statements));
         },
       };
     },

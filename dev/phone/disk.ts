@@ -2,7 +2,7 @@ import { ServiceError, type ServiceErrorCode } from '../../src/services/ServiceE
 import type { PhoneContext } from './PhoneContext';
 
 export const STORE_NAMES = ['database', 'keyValueStorage', 'secureStorage'] as const;
-export type StoreName = (typeof STORE_NAMES)[number];
+type StoreName = (typeof STORE_NAMES)[number];
 
 interface DiskState {
   isFull: boolean;

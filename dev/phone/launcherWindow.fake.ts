@@ -3,7 +3,7 @@ import type { Foreground } from './foreground';
 import { createEmitter, type PhoneContext } from './PhoneContext';
 import type { SystemDialogs } from './systemDialogs';
 
-export interface WindowFlags {
+interface WindowFlags {
   isSecure: boolean;
   keepsScreenOn: boolean;
   isLandscapeAllowed: boolean;

@@ -93,7 +93,9 @@ export function createFakeNotificationListener(
     emitEvent({ type: 'removed', key });
   }
 
-  function removeMatching(predicate: (notification: PostedNotification) => boolean): void {
+  function removeMatchingNotifications(
+    predicate: (notification: PostedNotification) => boolean,
+  ): void {
     listNotifications()
       .filter(predicate)
       .forEach(({ key }) => removeNotification(key));
@@ -107,7 +109,8 @@ export function createFakeNotificationListener(
     if (name === 'notificationAccess') setBound(true);
   });
   packages.subscribe((event) => {
-    if (event.type === 'packageRemoved') removeMatching((posted) => isSamePackage(posted, event));
+    if (event.type === 'packageRemoved')
+      removeMatchingNotifications((posted) => isSamePackage(posted, event));
   });
 
   const service: NotificationListener = {
@@ -138,7 +141,7 @@ export function createFakeNotificationListener(
     async dismissNotifications(keys) {
       assertConnected();
       const dismissedKeys = new Set(keys);
-      removeMatching(({ key, isClearable }) => isClearable && dismissedKeys.has(key));
+      removeMatchingNotifications(({ key, isClearable }) => isClearable && dismissedKeys.has(key));
     },
 
     subscribe: events.subscribe,
@@ -148,7 +151,7 @@ export function createFakeNotificationListener(
     listNotifications,
     postNotification,
     removeNotification,
-    clearNotifications: () => removeMatching(() => true),
+    clearNotifications: () => removeMatchingNotifications(() => true),
 
     /** Posts one event for each notification, spread over the first installed apps. */
     postBurst(notificationCount: number): void {

@@ -169,12 +169,6 @@ export function createPackageManager(context: PhoneContext, definitions: readonl
       events.emit({ type: 'catalogChanged' });
     },
 
-    removeWorkProfile(): void {
-      const packages = state.packages.filter(({ profileId }) => profileId === PERSONAL_PROFILE_ID);
-      context.updateState(state, { packages });
-      events.emit({ type: 'catalogChanged' });
-    },
-
     /** Changes every label at once, as a change of the system language does. */
     relabelApps(getLabel: (name: string, index: number) => string): void {
       const packages = state.packages.map((installed, index) => ({

@@ -11,7 +11,7 @@ import { isConfirmed, type SystemDialogs } from './systemDialogs';
 
 /** With `silentFallback`, biometry is reported as available but the sentinel is not protected. */
 export const BIOMETRY_MODES = ['enrolled', 'unavailable', 'silentFallback'] as const;
-export type BiometryMode = (typeof BIOMETRY_MODES)[number];
+type BiometryMode = (typeof BIOMETRY_MODES)[number];
 
 interface BiometryState {
   mode: BiometryMode;
@@ -42,7 +42,7 @@ export function createFakeSecureStorage(
     }
   }
 
-  async function authenticate(
+  async function authenticateUser(
     prompt: BiometricPrompt,
     isProtected: boolean,
   ): Promise<BiometricAccess> {
@@ -81,7 +81,7 @@ export function createFakeSecureStorage(
 
     async writeBiometricSentinel(prompt) {
       const isProtected = state.mode === 'enrolled';
-      const access = await authenticate(prompt, isProtected);
+      const access = await authenticateUser(prompt, isProtected);
       if (access.status === 'completed') {
         disk.beginWrite('secureStorage');
         state.sentinel = { isProtected };
@@ -94,7 +94,7 @@ export function createFakeSecureStorage(
       if (!state.sentinel || (state.sentinel.isProtected && state.mode === 'unavailable')) {
         return { status: 'missing' };
       }
-      return authenticate(prompt, state.sentinel.isProtected && state.mode === 'enrolled');
+      return authenticateUser(prompt, state.sentinel.isProtected && state.mode === 'enrolled');
     },
 
     async removeBiometricSentinel() {

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '../../src/constants/time';
 import type { SystemClock, TimeFormat } from '../../src/services/SystemClock';
 import type { Foreground } from './foreground';
 import { createEmitter, type PhoneContext } from './PhoneContext';
 
-const MINUTE_MS = 60_000;
 const INITIAL_UPTIME_MS = 3 * 60 * MINUTE_MS;
 const BOOT_DURATION_MS = 20_000;
 

@@ -2,7 +2,7 @@ import type { Foreground } from './foreground';
 import type { PhoneContext } from './PhoneContext';
 
 /** The answers of each kind of dialog. The answer null cancels any of them, as Back does. */
-export interface DialogAnswers {
+interface DialogAnswers {
   uninstall: 'confirm';
   appInfo: 'allow' | 'allowRestrictedSettings';
   systemSettings: never;
@@ -23,7 +23,7 @@ export interface DialogAnswers {
   datePicker: string;
 }
 
-export type DialogKind = keyof DialogAnswers;
+type DialogKind = keyof DialogAnswers;
 
 export interface DialogOption<Answer extends string = string> {
   answer: Answer;

@@ -1,5 +1,5 @@
-import type { TimerAlerts, TimerNotification, TimerSchedule } from '../../src/services/TimerAlerts';
 import { ServiceError } from '../../src/services/ServiceError';
+import type { TimerAlerts, TimerNotification, TimerSchedule } from '../../src/services/TimerAlerts';
 import type { FakePermissions } from './permissions.fake';
 import type { PhoneContext } from './PhoneContext';
 import type { FakeSystemClock } from './systemClock.fake';

@@ -14,7 +14,6 @@ interface WidgetHostState {
   bindings: Record<number, string | null>;
   nextWidgetId: number;
   pickerMode: WidgetPickerMode;
-  isBindAllowed: boolean;
 }
 
 export function createFakeWidgetHost(
@@ -26,7 +25,6 @@ export function createFakeWidgetHost(
     bindings: {},
     nextWidgetId: 1,
     pickerMode: 'binds',
-    isBindAllowed: false,
   });
   let isListening = false;
 
@@ -93,18 +91,16 @@ export function createFakeWidgetHost(
 
     async bindWidget(widgetId, { label }) {
       assertAllocated(widgetId);
-      const isBound =
-        state.isBindAllowed ||
-        (await dialogs.showDialog(
-          {
-            kind: 'widgetBind',
-            layout: 'dialog',
-            title: 'Create widget and allow access?',
-            message: `Ninekey can access all the data that ${label} displays.`,
-            options: [{ answer: 'confirm', label: 'Create' }],
-          },
-          isConfirmed,
-        ));
+      const isBound = await dialogs.showDialog(
+        {
+          kind: 'widgetBind',
+          layout: 'dialog',
+          title: 'Create widget and allow access?',
+          message: `Ninekey can access all the data that ${label} displays.`,
+          options: [{ answer: 'confirm', label: 'Create' }],
+        },
+        isConfirmed,
+      );
       if (isBound) state.bindings[widgetId] = label;
       return isBound;
     },
@@ -148,9 +144,6 @@ export function createFakeWidgetHost(
     isListening: () => isListening,
     getPickerMode: () => state.pickerMode,
     setPickerMode: (pickerMode: WidgetPickerMode) => context.updateState(state, { pickerMode }),
-
-    /** True once the user has chosen "Always allow": `bindWidget` then shows no dialog. */
-    setBindAllowed: (isBindAllowed: boolean) => context.updateState(state, { isBindAllowed }),
   };
 
   return { service, controls };

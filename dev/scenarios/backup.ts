@@ -1,8 +1,8 @@
 import { exportBackup, pickBackup } from '../../src/features/backup/backupThunks';
 import { applyBackup } from '../../src/features/backup/restoreThunks';
 import type { LauncherDriver } from '../launcherDriver';
-import { fromFreshInstall, fromLivedIn, runSteps } from './defineScenario';
-import type { ScenarioContext, Scenarios } from './ScenarioContext';
+import { createRestartStep, fromFreshInstall, fromSampleData, runSteps } from './defineScenario';
+import type { Scenarios } from './ScenarioContext';
 
 const openBackupScreen = runSteps({ name: 'settings' }, { name: 'backup' });
 
@@ -29,14 +29,7 @@ const restoreBackup = runSteps(openBackupScreen, reviewBackup, ({ dispatch }) =>
   dispatch(applyBackup()),
 );
 
-const restartWith = (injectFault: (phone: LauncherDriver['phone']) => void) =>
-  async function restart({ phone, flushPersistedState, restartProcess }: ScenarioContext) {
-    await flushPersistedState();
-    injectFault(phone);
-    await restartProcess();
-  };
-
-const damageStorage = restartWith(({ database, keyValueStorage }) => {
+const damageStorage = createRestartStep(({ database, keyValueStorage }) => {
   database.corruptFile();
   keyValueStorage.corruptValues();
 });
@@ -45,16 +38,16 @@ export const BACKUP_SCENARIOS: Scenarios = {
   backup: fromFreshInstall(openBackupScreen),
   'backup-export-warning': fromFreshInstall(openBackupScreen, { name: 'exportWarning' }),
   'backup-invalid': fromFreshInstall(openBackupScreen, pickInvalidFile),
-  'backup-review': fromLivedIn(openBackupScreen, reviewBackup),
-  'backup-restoring': fromLivedIn(openBackupScreen, reviewBackup, ({ phone, dispatch }) => {
+  'backup-review': fromSampleData(openBackupScreen, reviewBackup),
+  'backup-restoring': fromSampleData(openBackupScreen, reviewBackup, ({ phone, dispatch }) => {
     phone.faults.suspendCalls('database.executeTransaction');
     void dispatch(applyBackup());
   }),
-  'backup-restored': fromLivedIn(restoreBackup),
-  'backup-biometrics': fromLivedIn(restoreBackup, { name: 'offerBiometrics' }),
+  'backup-restored': fromSampleData(restoreBackup),
+  'backup-biometrics': fromSampleData(restoreBackup, { name: 'offerBiometrics' }),
   'storage-damaged': fromFreshInstall(damageStorage, { name: 'storageIssues' }),
   'storage-unavailable': fromFreshInstall(
-    restartWith(({ disk }) => disk.setUnreadable('database', true)),
+    createRestartStep(({ disk }) => disk.setUnreadable('database', true)),
     { name: 'settings' },
   ),
 };

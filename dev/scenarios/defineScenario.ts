@@ -1,5 +1,6 @@
 import type { Route } from '../../src/features/navigation/routes';
-import { setUpFreshInstall, setUpLivedIn } from './baseStates';
+import { setUpFreshInstall } from './baseStates';
+import { setUpSampleData } from './sampleData';
 import type { Scenario, ScenarioContext } from './ScenarioContext';
 
 /** A route to open, or a function to run. */
@@ -14,5 +15,14 @@ export function runSteps(...steps: Step[]): Scenario {
   };
 }
 
-export const fromLivedIn = (...steps: Step[]) => runSteps(setUpLivedIn, ...steps);
+export const fromSampleData = (...steps: Step[]) => runSteps(setUpSampleData, ...steps);
 export const fromFreshInstall = (...steps: Step[]) => runSteps(setUpFreshInstall, ...steps);
+
+/** A step that saves the settings, runs `injectFault` and starts a new process. */
+export const createRestartStep =
+  (injectFault: (phone: ScenarioContext['phone']) => void) =>
+  async ({ phone, flushPersistedState, restartProcess }: ScenarioContext) => {
+    await flushPersistedState();
+    injectFault(phone);
+    await restartProcess();
+  };

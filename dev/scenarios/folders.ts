@@ -1,6 +1,6 @@
 import { createFolder } from '../../src/features/folders/foldersThunks';
 import { getItemId } from './baseStates';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import { fromFreshInstall, fromSampleData } from './defineScenario';
 import type { ScenarioContext, Scenarios } from './ScenarioContext';
 
 type FolderRouteName = 'folderContent' | 'folderEditor' | 'folderAppPicker' | 'renameFolder';
@@ -14,26 +14,26 @@ function createEmptyFolder({ dispatch }: ScenarioContext) {
   return dispatch(createFolder('Games'));
 }
 
-function openChooser({ openRoute, getAppEntry }: ScenarioContext): void {
+function openFolderChooser({ openRoute, getAppEntry }: ScenarioContext): void {
   openRoute({ name: 'folderChooser', appId: getAppEntry('Taxi').id });
 }
 
 export const FOLDER_SCENARIOS: Scenarios = {
-  folders: fromLivedIn({ name: 'folders' }),
+  folders: fromSampleData({ name: 'folders' }),
   'folders-empty': fromFreshInstall({ name: 'folders' }),
-  'folders-content': fromLivedIn(openFolder('folderContent')),
+  'folders-content': fromSampleData(openFolder('folderContent')),
   'folders-content-empty': fromFreshInstall(
     createEmptyFolder,
     openFolder('folderContent', 'Games'),
   ),
-  'folders-editor': fromLivedIn(openFolder('folderEditor')),
+  'folders-editor': fromSampleData(openFolder('folderEditor')),
   'folders-editor-empty': fromFreshInstall(createEmptyFolder, openFolder('folderEditor', 'Games')),
-  'folders-picker': fromLivedIn(openFolder('folderAppPicker', 'Travel')),
-  'folders-picker-no-match': fromLivedIn(openFolder('folderAppPicker'), ({ fillInput }) =>
+  'folders-picker': fromSampleData(openFolder('folderAppPicker', 'Travel')),
+  'folders-picker-no-match': fromSampleData(openFolder('folderAppPicker'), ({ fillInput }) =>
     fillInput('Find an app', 'zzz'),
   ),
-  'folders-chooser': fromLivedIn(openChooser),
-  'folders-chooser-empty': fromFreshInstall(openChooser),
+  'folders-chooser': fromSampleData(openFolderChooser),
+  'folders-chooser-empty': fromFreshInstall(openFolderChooser),
   'folders-new-error': fromFreshInstall(
     { name: 'folders' },
     { name: 'newFolder', appId: null },
@@ -42,8 +42,8 @@ export const FOLDER_SCENARIOS: Scenarios = {
       await pressControl('Create folder');
     },
   ),
-  'folders-rename': fromLivedIn(openFolder('folderEditor'), openFolder('renameFolder')),
-  'folders-delete': fromLivedIn(openFolder('folderEditor'), ({ pressControl }) =>
+  'folders-rename': fromSampleData(openFolder('folderEditor'), openFolder('renameFolder')),
+  'folders-delete': fromSampleData(openFolder('folderEditor'), ({ pressControl }) =>
     pressControl('Delete folder'),
   ),
 };

@@ -2,7 +2,7 @@ import { selectToday } from '../../src/features/system/systemSlice';
 import { MAX_TODO_LENGTH } from '../../src/features/todos/todo';
 import { selectTodoGroups } from '../../src/features/todos/todosSlice';
 import { addTodo, deleteTodo } from '../../src/features/todos/todosThunks';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import { fromFreshInstall, fromSampleData } from './defineScenario';
 import {
   disconnectListener,
   postLongNotifications,
@@ -17,9 +17,9 @@ const LONG_TODO_TEXT =
 const getFirstTodo = ({ getState }: ScenarioContext) => selectTodoGroups(getState()).today[0]!;
 
 export const GLANCE_SCENARIOS: Scenarios = {
-  glance: fromLivedIn(QUICK_GLANCE),
+  glance: fromSampleData(QUICK_GLANCE),
   'glance-empty': fromFreshInstall(QUICK_GLANCE),
-  'glance-no-access': fromLivedIn(revokeNotificationAccess, QUICK_GLANCE),
+  'glance-no-access': fromSampleData(revokeNotificationAccess, QUICK_GLANCE),
   'glance-connecting': fromFreshInstall(disconnectListener, QUICK_GLANCE),
   'glance-long-text': fromFreshInstall(
     postLongNotifications,
@@ -27,16 +27,16 @@ export const GLANCE_SCENARIOS: Scenarios = {
       dispatch(addTodo({ text: LONG_TODO_TEXT, dueDate: selectToday(getState()) })),
     QUICK_GLANCE,
   ),
-  'glance-composing': fromLivedIn(QUICK_GLANCE, ({ fillInput }) =>
+  'glance-composing': fromSampleData(QUICK_GLANCE, ({ fillInput }) =>
     fillInput('Add a to-do', 'Buy stamps'),
   ),
-  'glance-too-long': fromLivedIn(QUICK_GLANCE, ({ fillInput }) =>
+  'glance-too-long': fromSampleData(QUICK_GLANCE, ({ fillInput }) =>
     fillInput('Add a to-do', LONG_TODO_TEXT.padEnd(MAX_TODO_LENGTH + 1, '!')),
   ),
-  'glance-edit': fromLivedIn(QUICK_GLANCE, (context) =>
+  'glance-edit': fromSampleData(QUICK_GLANCE, (context) =>
     context.openRoute({ name: 'todoEditor', todoId: getFirstTodo(context).id }),
   ),
-  'glance-undo': fromLivedIn(QUICK_GLANCE, (context) =>
+  'glance-undo': fromSampleData(QUICK_GLANCE, (context) =>
     context.dispatch(deleteTodo(getFirstTodo(context))),
   ),
 };

@@ -1,22 +1,23 @@
+import { HOUR_MS } from '../../src/constants/time';
 import { pinItem } from '../../src/features/library/libraryChanges';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import { createRestartStep, fromFreshInstall, fromSampleData } from './defineScenario';
 import type { Scenarios } from './ScenarioContext';
 
 export const HOME_SCENARIOS: Scenarios = {
-  home: fromLivedIn(),
+  home: fromSampleData(),
   'home-fresh': fromFreshInstall(),
-  'home-typing': fromLivedIn(({ typeDigits }) => typeDigits('22')),
-  'home-no-match': fromLivedIn(({ typeDigits }) => typeDigits('472')),
-  'home-item-actions': fromLivedIn(({ typeDigits, openRoute, getAppEntry }) => {
+  'home-typing': fromSampleData(({ typeDigits }) => typeDigits('22')),
+  'home-no-match': fromSampleData(({ typeDigits }) => typeDigits('472')),
+  'home-item-actions': fromSampleData(({ typeDigits, openRoute, getAppEntry }) => {
     typeDigits('22');
     openRoute({ name: 'itemActions', itemId: getAppEntry('Calendar').id });
   }),
-  'home-rename': fromLivedIn(({ openRoute, getAppEntry }) =>
+  'home-rename': fromSampleData(({ openRoute, getAppEntry }) =>
     openRoute({ name: 'renameApp', appId: getAppEntry('Calendar').id }),
   ),
-  'home-menu': fromLivedIn({ name: 'menu' }),
-  'home-all-apps': fromLivedIn({ name: 'allApps' }),
-  'home-launch-countdown': fromLivedIn(({ openRoute, getAppEntry }) =>
+  'home-menu': fromSampleData({ name: 'menu' }),
+  'home-all-apps': fromSampleData({ name: 'allApps' }),
+  'home-launch-countdown': fromSampleData(({ openRoute, getAppEntry }) =>
     openRoute({ name: 'launchCountdown', appId: getAppEntry('Video').id }),
   ),
   'home-many-results': fromFreshInstall(({ phone, typeDigits }) => {
@@ -35,11 +36,11 @@ export const HOME_SCENARIOS: Scenarios = {
     }
     typeDigits('6683');
   }),
-  'home-12-hour': fromLivedIn(({ phone }) => {
+  'home-12-hour': fromSampleData(({ phone }) => {
     phone.clock.setTimeFormat({ is24Hour: false, locale: 'en-US' });
-    phone.clock.shiftWallClock(3 * 60 * 60_000);
+    phone.clock.shiftWallClock(3 * HOUR_MS);
   }),
-  'home-launch-failed': fromLivedIn(async ({ phone, pressControl, waitForText }) => {
+  'home-launch-failed': fromSampleData(async ({ phone, pressControl, waitForText }) => {
     phone.faults.failNextCall('appCatalog.launchApp');
     await pressControl('Maps');
     await waitForText("Couldn't open Maps");
@@ -49,7 +50,7 @@ export const HOME_SCENARIOS: Scenarios = {
     await dispatch(pinItem(itemId, 1));
     openRoute({ name: 'itemActions', itemId });
   }),
-  'home-discard-changes': fromLivedIn(
+  'home-discard-changes': fromSampleData(
     ({ openRoute, getAppEntry }) =>
       openRoute({ name: 'renameApp', appId: getAppEntry('Calendar').id }),
     ({ fillInput }) => fillInput('Name', 'Agenda'),
@@ -70,9 +71,7 @@ export const HOME_SCENARIOS: Scenarios = {
     ({ phone }) => phone.clock.setTimeFormat({ locale: 'not a locale' }),
     ({ waitForText }) => waitForText('Ninekey hit a problem'),
   ),
-  'home-damaged-database': fromLivedIn(async ({ phone, flushPersistedState, restartProcess }) => {
-    await flushPersistedState();
-    phone.database.corruptFile();
-    await restartProcess();
-  }),
+  'home-damaged-database': fromSampleData(
+    createRestartStep(({ database }) => database.corruptFile()),
+  ),
 };

@@ -1,14 +1,16 @@
+import { HOUR_MS } from '../../src/constants/time';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
+import { LYRICS_SERVER_URL } from '../../test/lyrics.fake';
 import type { LyricsReply } from '../../test/lyrics.fake';
 import { SAMPLE_TRACKS } from '../phone/samples/tracks';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import { fromFreshInstall, fromSampleData } from './defineScenario';
 import { revokeNotificationAccess } from './notifications';
 import type { ScenarioContext, Scenarios } from './ScenarioContext';
 
 const LYRICS = { name: 'lyrics' } as const;
 const MEDIA_FILTER = { name: 'mediaFilter' } as const;
 const LONG_LINE_POSITION_MS = 38_200;
-const PENDING_REPLY_DELAY_MS = 3_600_000;
+const PENDING_REPLY_DELAY_MS = HOUR_MS;
 
 /** Speed 0 keeps the same line on screen. */
 const seekToLongLine = ({ phone }: ScenarioContext) =>
@@ -31,28 +33,28 @@ const submitServer =
 
 export const MEDIA_SCENARIOS: Scenarios = {
   'media-offer': fromFreshInstall(({ phone }) => phone.media.startPlayback('Music')),
-  'media-long-line': fromLivedIn(seekToLongLine),
-  'media-offline': fromLivedIn(playNextTrack({ mode: 'failure' })),
-  'media-lyrics': fromLivedIn(seekToLongLine, LYRICS),
-  'media-lyrics-loading': fromLivedIn(playNextTrack({ delayMs: PENDING_REPLY_DELAY_MS }), LYRICS),
-  'media-lyrics-not-found': fromLivedIn(playNextTrack({ mode: 'noMatch' }), LYRICS),
-  'media-lyrics-no-server': fromLivedIn(
+  'media-long-line': fromSampleData(seekToLongLine),
+  'media-offline': fromSampleData(playNextTrack({ mode: 'failure' })),
+  'media-lyrics': fromSampleData(seekToLongLine, LYRICS),
+  'media-lyrics-loading': fromSampleData(
+    playNextTrack({ delayMs: PENDING_REPLY_DELAY_MS }),
+    LYRICS,
+  ),
+  'media-lyrics-not-found': fromSampleData(playNextTrack({ mode: 'noMatch' }), LYRICS),
+  'media-lyrics-no-server': fromSampleData(
     ({ dispatch }) => dispatch(settingsChanged({ lyricsServerUrl: '' })),
     LYRICS,
   ),
-  'media-lyrics-stopped': fromLivedIn(LYRICS, ({ phone }) => phone.media.stopPlayback('Music')),
-  'media-lyrics-no-access': fromLivedIn(LYRICS, revokeNotificationAccess),
-  'media-filter': fromLivedIn(MEDIA_FILTER),
+  'media-lyrics-stopped': fromSampleData(LYRICS, ({ phone }) => phone.media.stopPlayback('Music')),
+  'media-lyrics-no-access': fromSampleData(LYRICS, revokeNotificationAccess),
+  'media-filter': fromSampleData(MEDIA_FILTER),
   'media-filter-empty': fromFreshInstall(MEDIA_FILTER),
-  'media-filter-no-access': fromLivedIn(revokeNotificationAccess, MEDIA_FILTER),
-  'media-app-picker': fromLivedIn(MEDIA_FILTER, { name: 'mediaAppPicker' }),
+  'media-filter-no-access': fromSampleData(revokeNotificationAccess, MEDIA_FILTER),
+  'media-app-picker': fromSampleData(MEDIA_FILTER, { name: 'mediaAppPicker' }),
   'media-server-invalid': fromFreshInstall(MEDIA_FILTER, submitServer('http://lyrics.example.com')),
-  'media-server-connected': fromFreshInstall(
-    MEDIA_FILTER,
-    submitServer('https://lyrics.example.com'),
-  ),
+  'media-server-connected': fromFreshInstall(MEDIA_FILTER, submitServer(LYRICS_SERVER_URL)),
   'media-server-unreachable': fromFreshInstall(
     MEDIA_FILTER,
-    submitServer('https://lyrics.example.com', { mode: 'failure' }),
+    submitServer(LYRICS_SERVER_URL, { mode: 'failure' }),
   ),
 };

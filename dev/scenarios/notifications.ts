@@ -1,7 +1,7 @@
 import { muteToggled } from '../../src/features/settings/settingsSlice';
 import { SAMPLE_NOTIFICATIONS } from '../phone/samples/notifications';
 import { revokePermission } from './baseStates';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import { fromFreshInstall, fromSampleData } from './defineScenario';
 import type { ScenarioContext, Scenarios } from './ScenarioContext';
 
 const NOTIFICATION_CENTER = { name: 'notificationCenter' } as const;
@@ -25,11 +25,11 @@ export function postLongNotifications({ phone }: ScenarioContext): void {
 }
 
 export const NOTIFICATION_SCENARIOS: Scenarios = {
-  notifications: fromLivedIn(NOTIFICATION_CENTER, ({ phone }) => {
+  notifications: fromSampleData(NOTIFICATION_CENTER, ({ phone }) => {
     const { appName, ...fields } = SAMPLE_NOTIFICATIONS[3];
     phone.notifications.postNotification(appName, fields);
   }),
-  'notifications-muted': fromLivedIn(NOTIFICATION_CENTER, ({ phone, dispatch }) =>
+  'notifications-muted': fromSampleData(NOTIFICATION_CENTER, ({ phone, dispatch }) =>
     dispatch(muteToggled({ packageName: phone.apps.getApp('Mail').packageName, isMuted: true })),
   ),
   'notifications-long-text': fromFreshInstall(postLongNotifications, NOTIFICATION_CENTER),
@@ -39,5 +39,5 @@ export const NOTIFICATION_SCENARIOS: Scenarios = {
   }),
   'notifications-empty': fromFreshInstall(NOTIFICATION_CENTER),
   'notifications-connecting': fromFreshInstall(disconnectListener, NOTIFICATION_CENTER),
-  'notifications-no-access': fromLivedIn(revokeNotificationAccess, NOTIFICATION_CENTER),
+  'notifications-no-access': fromSampleData(revokeNotificationAccess, NOTIFICATION_CENTER),
 };

@@ -1,3 +1,4 @@
+import { MINUTE_MS, SECOND_MS } from '../../src/constants/time';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { refreshPermissions } from '../../src/features/permissions/permissionsThunks';
 import { changeTimerSettings, controlTimer } from '../../src/features/pomodoro/pomodoroThunks';
@@ -5,15 +6,15 @@ import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import type { PermissionName } from '../../src/services/Permissions';
 import type { LauncherDriver } from '../launcherDriver';
 import { revokePermission } from './baseStates';
-import { fromFreshInstall, fromLivedIn, runSteps } from './defineScenario';
+import { fromFreshInstall, fromSampleData, runSteps } from './defineScenario';
 import type { Scenarios } from './ScenarioContext';
 
 /** 18:24 of the default 25 minutes remain. */
-const ELAPSED_FOCUS_MS = (6 * 60 + 36) * 1000;
+const ELAPSED_FOCUS_MS = 6 * MINUTE_MS + 36 * SECOND_MS;
 const LONGEST_SETTINGS = { focusMin: 120, shortBreakMin: 120, longBreakMin: 120, rounds: 12 };
 const TIMER_ROUTE = { name: 'pomodoro' } as const;
 
-const startAtPhase =
+const startTimerAtPhase =
   (phaseIndex: number) =>
   ({ dispatch }: LauncherDriver) => {
     dispatch(controlTimer('start'));
@@ -22,7 +23,7 @@ const startAtPhase =
 
 const startSecondRound = runSteps(
   ({ phone }) => phone.clock.shiftWallClock(-ELAPSED_FOCUS_MS),
-  startAtPhase(2),
+  startTimerAtPhase(2),
   // The skipped break's alert must be cancelled before the clock passes it.
   () => new Promise((resolve) => setTimeout(resolve)),
   ({ phone }) => phone.clock.shiftWallClock(ELAPSED_FOCUS_MS),
@@ -37,18 +38,18 @@ const denyPermission = (name: PermissionName) => (driver: LauncherDriver) => {
 const openSettings = runSteps(TIMER_ROUTE, { name: 'pomodoroSettings' });
 
 export const POMODORO_SCENARIOS: Scenarios = {
-  pomodoro: fromLivedIn(startSecondRound, TIMER_ROUTE),
-  'pomodoro-home': fromLivedIn(startSecondRound),
+  pomodoro: fromSampleData(startSecondRound, TIMER_ROUTE),
+  'pomodoro-home': fromSampleData(startSecondRound),
   'pomodoro-idle': fromFreshInstall(TIMER_ROUTE),
   'pomodoro-paused': fromFreshInstall(
     startSecondRound,
     ({ dispatch }) => dispatch(controlTimer('pause')),
     TIMER_ROUTE,
   ),
-  'pomodoro-long-break': fromFreshInstall(startAtPhase(7), TIMER_ROUTE),
+  'pomodoro-long-break': fromFreshInstall(startTimerAtPhase(7), TIMER_ROUTE),
   'pomodoro-longest': fromFreshInstall(
     ({ dispatch }) => dispatch(changeTimerSettings(LONGEST_SETTINGS)),
-    startAtPhase(20),
+    startTimerAtPhase(20),
     TIMER_ROUTE,
   ),
   'pomodoro-silent-alerts': fromFreshInstall(
@@ -58,7 +59,7 @@ export const POMODORO_SCENARIOS: Scenarios = {
   ),
   'pomodoro-late-alerts': fromFreshInstall(
     denyPermission('exactAlarms'),
-    startAtPhase(1),
+    startTimerAtPhase(1),
     TIMER_ROUTE,
   ),
   'pomodoro-settings': fromFreshInstall(openSettings),
@@ -66,7 +67,7 @@ export const POMODORO_SCENARIOS: Scenarios = {
     await fillInput('Rounds', '13');
     await pressControl('Save');
   }),
-  'launch-delay-sheet': fromLivedIn(({ openRoute, getAppEntry }) =>
+  'launch-delay-sheet': fromSampleData(({ openRoute, getAppEntry }) =>
     openRoute({ name: 'launchDelay', appId: getAppEntry('Video').id }),
   ),
   'launch-delay-first-use': fromFreshInstall(async ({ dispatch, openRoute, getAppEntry }) => {

@@ -3,7 +3,7 @@ import { checkEntitlement, purchasePlan } from '../../src/features/premium/premi
 import type { Plan } from '../../src/services/Billing';
 import type { BillingMode } from '../billing.fake';
 import type { LauncherDriver } from '../launcherDriver';
-import { fromFreshInstall, fromLivedIn, runSteps } from './defineScenario';
+import { fromFreshInstall, fromSampleData, runSteps } from './defineScenario';
 import type { ScenarioContext, Scenarios } from './ScenarioContext';
 
 const PAYWALL_ROUTE = { name: 'paywall' } as const;
@@ -30,7 +30,7 @@ const pressOnPaywall = (name: string) =>
   });
 
 export const PREMIUM_SCENARIOS: Scenarios = {
-  premium: fromLivedIn(PAYWALL_ROUTE),
+  premium: fromSampleData(PAYWALL_ROUTE),
   'premium-loading': fromFreshInstall(
     ({ phone }) => phone.faults.suspendCalls('billing.getProducts'),
     PAYWALL_ROUTE,

@@ -10,7 +10,7 @@ const SETTINGS_ROUTE = { name: 'settings' } as const;
 const openOption = (option: PremiumOption) =>
   runSteps(SETTINGS_ROUTE, { name: 'premiumOption', option });
 
-const customize = runSteps(buyPlan('lifetime'), ({ dispatch }) =>
+const applyPremiumSettings = runSteps(buyPlan('lifetime'), ({ dispatch }) =>
   dispatch(settingsChanged({ font: 'spaceGrotesk', keypadColor: '#1d4e89', dynamicColor: true })),
 );
 
@@ -21,7 +21,7 @@ const revokePermissions = runSteps((driver) => {
 
 export const SETTINGS_SCENARIOS: Scenarios = {
   settings: fromFreshInstall(SETTINGS_ROUTE),
-  'settings-customized': fromFreshInstall(customize, SETTINGS_ROUTE),
+  'settings-customized': fromFreshInstall(applyPremiumSettings, SETTINGS_ROUTE),
   'settings-not-home-app': fromFreshInstall(revokePermissions, SETTINGS_ROUTE),
   'settings-permissions': fromFreshInstall(
     revokePermissions,
@@ -39,7 +39,7 @@ export const SETTINGS_SCENARIOS: Scenarios = {
   'settings-font': fromFreshInstall(openOption('font')),
   'settings-label-size': fromFreshInstall(openOption('labelSize')),
   'settings-monochrome': fromFreshInstall(openOption('monochrome')),
-  'settings-keypad-color': fromFreshInstall(customize, openOption('keypadColor')),
+  'settings-keypad-color': fromFreshInstall(applyPremiumSettings, openOption('keypadColor')),
   'settings-keypad-color-hex': fromFreshInstall(openOption('keypadColor'), ({ fillInput }) =>
     fillInput('Hex code', '#7F1D3A'),
   ),

@@ -1,5 +1,5 @@
 import { getItemId, revokePermission } from './baseStates';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import { fromFreshInstall, fromSampleData } from './defineScenario';
 import type { ScenarioContext, Scenarios } from './ScenarioContext';
 
 const NEW_FORM_ROUTE = { name: 'shortcutForm', shortcutId: null } as const;
@@ -9,13 +9,13 @@ function openOfficeChat(context: ScenarioContext): void {
 }
 
 export const SHORTCUT_SCENARIOS: Scenarios = {
-  shortcuts: fromLivedIn({ name: 'shortcuts' }),
+  shortcuts: fromSampleData({ name: 'shortcuts' }),
   'shortcuts-empty': fromFreshInstall({ name: 'shortcuts' }),
   'shortcuts-form-call': fromFreshInstall(
     (context) => revokePermission(context, 'calls'),
     NEW_FORM_ROUTE,
   ),
-  'shortcuts-form-edit': fromLivedIn(openOfficeChat),
+  'shortcuts-form-edit': fromSampleData(openOfficeChat),
   'shortcuts-form-error': fromFreshInstall(
     { name: 'shortcuts' },
     NEW_FORM_ROUTE,
@@ -37,7 +37,7 @@ export const SHORTCUT_SCENARIOS: Scenarios = {
       await waitForText('No app can open this link');
     },
   ),
-  'shortcuts-delete': fromLivedIn(openOfficeChat, ({ pressControl }) =>
+  'shortcuts-delete': fromSampleData(openOfficeChat, ({ pressControl }) =>
     pressControl('Delete shortcut'),
   ),
 };

@@ -1,26 +1,22 @@
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { setBiometricsAllowed } from '../../src/features/vault/biometricThunks';
-import { HIDDEN_KEYS_MIRROR_KEY, hidePackage } from '../../src/features/vault/hiddenKeysThunks';
+import { HIDDEN_KEYS_MIRROR_KEY } from '../../src/features/vault/hiddenKeysThunks';
 import { ATTEMPTS_BEFORE_LOCKOUT } from '../../src/features/vault/lockout';
 import { checkPasskey, setPasskey } from '../../src/features/vault/passkeyThunks';
-import type { KeypadKey } from '../../src/services/LauncherWindow';
 import type { LauncherDriver } from '../launcherDriver';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
-import { SAMPLE_PASSKEY } from './samplePasskey';
+import { hideApps } from './baseStates';
+import { fromFreshInstall, fromSampleData } from './defineScenario';
+import { INCORRECT_PASSKEY, SAMPLE_PASSKEY } from './samplePasskey';
 import type { ScenarioContext, Scenarios } from './ScenarioContext';
 
 const HIDDEN_APP_NAMES = ['Dating', 'Diary', 'Social'];
-const INCORRECT_PASSKEY = '1111';
 const PASSKEY_ROUTE = { name: 'passkey', intent: { type: 'openVault' } } as const;
 
 function setSamplePasskey({ dispatch }: LauncherDriver) {
   return dispatch(setPasskey(SAMPLE_PASSKEY));
 }
 
-export async function setUpVault(driver: LauncherDriver): Promise<void> {
-  await setSamplePasskey(driver);
-  for (const name of HIDDEN_APP_NAMES) await driver.dispatch(hidePackage(driver.getAppEntry(name)));
-}
+const setUpVault = (driver: LauncherDriver) => hideApps(driver, HIDDEN_APP_NAMES);
 
 async function enableBiometrics({ phone, dispatch }: LauncherDriver): Promise<void> {
   phone.dialogs.queueAnswer('biometricPrompt', 'confirm');
@@ -35,22 +31,22 @@ async function triggerLockout({ dispatch }: LauncherDriver): Promise<void> {
 
 /** A step that waits for the screen titled `title`, then types `passkey` and OK. */
 function submitPasskey(title: string, passkey: string) {
-  return async ({ phone, waitForText }: ScenarioContext) => {
+  return async ({ submitHardwareDigits, waitForText }: ScenarioContext) => {
     await waitForText(title);
     // The screen subscribes to the keys in an effect, after the frame that shows the title.
     await new Promise(requestAnimationFrame);
-    for (const key of [...passkey, 'ok']) phone.window.pressHardwareKey(key as KeypadKey);
+    submitHardwareDigits(passkey);
   };
 }
 
-async function loseHiddenSet({ phone, restartProcess }: ScenarioContext): Promise<void> {
+async function destroyHiddenSetCopies({ phone, restartProcess }: ScenarioContext): Promise<void> {
   phone.keyValueStorage.setValue(HIDDEN_KEYS_MIRROR_KEY, '[');
   await phone.database.runStatement("DELETE FROM records WHERE key = 'hiddenPackages'");
   await restartProcess();
 }
 
 export const VAULT_SCENARIOS: Scenarios = {
-  vault: fromLivedIn(setUpVault, { name: 'vault' }),
+  vault: fromSampleData(setUpVault, { name: 'vault' }),
   'vault-empty': fromFreshInstall(
     setSamplePasskey,
     ({ phone }) => phone.secureStorage.setBiometryMode('unavailable'),
@@ -75,7 +71,7 @@ export const VAULT_SCENARIOS: Scenarios = {
     ({ phone }) => void phone.faults.suspendCalls('secureStorage.getItem'),
     PASSKEY_ROUTE,
   ),
-  'vault-passkey': fromLivedIn(setUpVault, PASSKEY_ROUTE),
+  'vault-passkey': fromSampleData(setUpVault, PASSKEY_ROUTE),
   'vault-passkey-incorrect': fromFreshInstall(
     setUpVault,
     enableBiometrics,
@@ -84,7 +80,7 @@ export const VAULT_SCENARIOS: Scenarios = {
     submitPasskey('Enter your passkey', INCORRECT_PASSKEY),
     ({ waitForText }) => waitForText('Wrong passkey'),
   ),
-  'vault-lockout': fromLivedIn(setUpVault, triggerLockout, PASSKEY_ROUTE),
+  'vault-lockout': fromSampleData(setUpVault, triggerLockout, PASSKEY_ROUTE),
   'vault-reset': fromFreshInstall(setUpVault, PASSKEY_ROUTE, { name: 'resetVault' }),
   'vault-unreadable': fromFreshInstall(
     setUpVault,
@@ -94,6 +90,6 @@ export const VAULT_SCENARIOS: Scenarios = {
   'vault-list-lost': fromFreshInstall(
     setUpVault,
     ({ flushPersistedState }) => flushPersistedState(),
-    loseHiddenSet,
+    destroyHiddenSetCopies,
   ),
 };

@@ -1,35 +1,35 @@
 import type { LauncherDriver } from '../launcherDriver';
-import { placeWidget } from './baseStates';
-import { fromFreshInstall, fromLivedIn } from './defineScenario';
+import { addSampleWidget } from './baseStates';
+import { fromFreshInstall, fromSampleData } from './defineScenario';
 import { buyPlan, expireSubscription } from './premium';
 import type { Scenarios } from './ScenarioContext';
 
 const WIDGET_CENTER_ROUTE = { name: 'widgetCenter' } as const;
 
-const placeFourthWidget = (driver: LauncherDriver) => placeWidget(driver, 'Balance');
+const addFourthWidget = (driver: LauncherDriver) => addSampleWidget(driver, 'Balance');
 
 export const WIDGET_SCENARIOS: Scenarios = {
-  widgets: fromLivedIn(WIDGET_CENTER_ROUTE),
+  widgets: fromSampleData(WIDGET_CENTER_ROUTE),
   'widgets-empty': fromFreshInstall(WIDGET_CENTER_ROUTE),
-  'widgets-editing': fromLivedIn(WIDGET_CENTER_ROUTE, ({ pressControl }) =>
+  'widgets-editing': fromSampleData(WIDGET_CENTER_ROUTE, ({ pressControl }) =>
     pressControl('Edit widgets'),
   ),
-  'widgets-premium': fromLivedIn(buyPlan('yearly'), placeFourthWidget, WIDGET_CENTER_ROUTE),
-  'widgets-locked': fromLivedIn(
+  'widgets-premium': fromSampleData(buyPlan('yearly'), addFourthWidget, WIDGET_CENTER_ROUTE),
+  'widgets-locked': fromSampleData(
     buyPlan('yearly'),
-    placeFourthWidget,
+    addFourthWidget,
     expireSubscription,
     WIDGET_CENTER_ROUTE,
   ),
-  'widgets-loading': fromLivedIn(
+  'widgets-loading': fromSampleData(
     ({ phone }) => phone.faults.suspendCalls('widgetHost.getBoundProvider'),
     WIDGET_CENTER_ROUTE,
   ),
-  'widgets-failed': fromLivedIn(
+  'widgets-failed': fromSampleData(
     ({ phone }) => phone.faults.failNextCall('widgetHost.getBoundProvider'),
     WIDGET_CENTER_ROUTE,
   ),
-  'widgets-missing': fromLivedIn(
+  'widgets-missing': fromSampleData(
     ({ phone }) => phone.apps.removeApp('Calendar'),
     WIDGET_CENTER_ROUTE,
   ),

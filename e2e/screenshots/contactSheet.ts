@@ -1,5 +1,6 @@
 import type { Browser } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+
 import { DISPLAY_SIZES, type DisplaySize } from '../../dev/phone/display';
 
 const MAX_IMAGE_HEIGHT = DISPLAY_SIZES.phone.height;

@@ -1,8 +1,9 @@
 import type { Browser, Page } from '@playwright/test';
+
 import type {} from '../../dev/preview/windowApi';
 
 const READY_TIMEOUT_MS = 45_000;
-const QUIET_PERIOD_MS = 150;
+const IDLE_PERIOD_MS = 150;
 const MAX_ANIMATION_MS = 2500;
 
 /** The preview's query parameters, as listed in docs/preview.md. */
@@ -11,21 +12,21 @@ export type PreviewQuery = Record<string, string>;
 /** Resolves when the page has stopped changing, or after `MAX_ANIMATION_MS` for a looping animation. */
 export async function waitForAnimations(page: Page): Promise<void> {
   await page.evaluate(
-    async ([quietPeriodMs, maxDurationMs]) => {
+    async ([idlePeriodMs, maxDurationMs]) => {
       const startedAt = performance.now();
       let changedAt = startedAt;
       const observer = new MutationObserver(() => (changedAt = performance.now()));
       observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-      // Counting frames too keeps a stalled page from passing as a quiet one.
-      for (let quietFrameCount = 0; performance.now() - startedAt < maxDurationMs;) {
+      // Counting frames too keeps a stalled page from passing as an idle one.
+      for (let idleFrameCount = 0; performance.now() - startedAt < maxDurationMs;) {
         const frameStartedAt = performance.now();
         await new Promise(requestAnimationFrame);
-        quietFrameCount = changedAt >= frameStartedAt ? 0 : quietFrameCount + 1;
-        if (quietFrameCount >= 4 && performance.now() - changedAt >= quietPeriodMs) break;
+        idleFrameCount = changedAt >= frameStartedAt ? 0 : idleFrameCount + 1;
+        if (idleFrameCount >= 4 && performance.now() - changedAt >= idlePeriodMs) break;
       }
       observer.disconnect();
     },
-    [QUIET_PERIOD_MS, MAX_ANIMATION_MS] as const,
+    [IDLE_PERIOD_MS, MAX_ANIMATION_MS] as const,
   );
 }
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 const VITE_CONFIG_FILE = path.resolve(__dirname, '../../dev/vite.config.mts');
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close: () => Promise<void>;
 }

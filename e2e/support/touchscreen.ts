@@ -13,13 +13,13 @@ const DIRECTIONS = {
   right: { x: 1, y: 0 },
 };
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** A point of the viewport, or the centre of an element. */
-export type TouchTarget = Locator | Point;
+type TouchTarget = Locator | Point;
 
 async function findPoint(target: TouchTarget): Promise<Point> {
   if ('x' in target) return target;

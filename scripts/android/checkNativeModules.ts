@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import packageJson from '../../package.json';
 import { findBindingErrors } from './findBindingErrors';
 import { OUTPUT_DIRECTORY, readKotlinFiles, readSourceFiles, runPackageScript, type CheckResult, type SourceFile } from './project';

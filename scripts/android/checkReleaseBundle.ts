@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+
 import type { CheckResult } from './project';
 import { BYTECODE_PATH, compileBytecode, createBundle, listBundledSources } from './releaseBundle';
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { findStartupErrors, type StartupTrace } from './findStartupErrors';
 import { runPackageScript, type CheckResult } from './project';
 import { STARTUP_TRACE_PATH } from './releaseBundle';

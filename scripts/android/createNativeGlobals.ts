@@ -67,7 +67,7 @@ function createExpoGlobal(): object {
   return createStub({ modules: createStub({ ExpoSQLite }) });
 }
 
-export interface NativeObserver {
+interface NativeObserver {
   onModuleRequested(name: string): void;
   onViewCreated(props: { testID?: string } | null): void;
   onCommit(): void;

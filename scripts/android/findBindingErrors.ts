@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import { listCaptures, type SourceFile } from './project';
 
 const PACKAGE_FILE_NAME = 'NinekeyPackage.kt';

@@ -1,6 +1,6 @@
+import { APPLICATION_ID } from '../../src/constants/app';
 import { listCaptures, type SourceFile } from './project';
 
-const APP_PACKAGE = 'app.ninekey.launcher';
 /** Declared by a library's manifest, and overridden in the app's. */
 const LIBRARY_CLASSES = ['app.notifee.core.ForegroundService'];
 
@@ -27,7 +27,7 @@ export function findManifestErrors(xmlFiles: SourceFile[], kotlinFiles: SourceFi
 
   const classNames = [...LIBRARY_CLASSES, ...kotlinFiles.flatMap(listClassNames)];
   const classErrors = listCaptures(manifest.text, COMPONENT_NAME_PATTERN)
-    .map((name) => (name.startsWith('.') ? APP_PACKAGE + name : name))
+    .map((name) => (name.startsWith('.') ? APPLICATION_ID + name : name))
     .filter((name) => !classNames.includes(name))
     .map((name) => `${manifest.path} names the undefined class ${name}`);
 

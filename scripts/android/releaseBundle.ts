@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY, runPackageScript } from './project';
 
 /** Equal to `hermesFlags` in android/app/build.gradle. */

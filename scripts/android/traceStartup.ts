@@ -2,6 +2,7 @@
 // then. It is a process of its own because the stubs cannot carry the app beyond that frame.
 import { readFileSync, writeFileSync } from 'node:fs';
 import vm from 'node:vm';
+
 import { createNativeGlobals } from './createNativeGlobals';
 import type { StartupTrace } from './findStartupErrors';
 import { BUNDLE_PATH, listBundledSources, STARTUP_TRACE_PATH } from './releaseBundle';

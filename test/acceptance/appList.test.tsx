@@ -2,22 +2,23 @@ import { screen } from '@testing-library/react-native';
 
 import { WORK_PROFILE_ID } from '../../dev/phone/packageManager';
 import { renderLauncher } from '../renderLauncher';
-import { launchByKeypad, pinToSlot, queryButton, searchFor } from './support/home';
+import { queryButton } from './support/elements';
+import { launchByKeypad, pinToSlot, searchByDigits } from './support/home';
 
 describe('package changes', () => {
   test('an installed app can be found at once', async () => {
     const app = await renderLauncher();
 
-    await app.perform(() => app.phone.apps.installApp({ name: 'Zoo' }));
+    await app.runAction(() => app.phone.apps.installApp({ name: 'Zoo' }));
 
-    expect(await searchFor(app, '966')).toEqual(['Zoo']);
+    expect(await searchByDigits(app, '966')).toEqual(['Zoo']);
   });
 
   test('an update changes the label and keeps the pin', async () => {
     const app = await renderLauncher();
     await pinToSlot(app, 'Maps', 1);
 
-    await app.perform(() => app.phone.apps.updateApp('Maps', { label: 'Atlas' }));
+    await app.runAction(() => app.phone.apps.updateApp('Maps', { label: 'Atlas' }));
 
     expect(queryButton('Atlas')).toBeOnTheScreen();
   });
@@ -26,8 +27,8 @@ describe('package changes', () => {
     const app = await renderLauncher();
     await pinToSlot(app, 'Yoga', 1);
 
-    await app.perform(() => app.phone.apps.removeApp('Yoga'));
-    await app.perform(() => app.phone.apps.installApp({ name: 'Yoga' }));
+    await app.runAction(() => app.phone.apps.removeApp('Yoga'));
+    await app.runAction(() => app.phone.apps.installApp({ name: 'Yoga' }));
 
     expect(queryButton('Yoga')).toBeNull();
   });
@@ -35,18 +36,18 @@ describe('package changes', () => {
   test('the scan at start deletes an app that was uninstalled while the process was dead', async () => {
     const app = await renderLauncher();
     await pinToSlot(app, 'Yoga', 1);
-    await app.perform(() => app.phone.killProcess());
+    await app.runAction(() => app.phone.killProcess());
     app.phone.apps.removeApp('Yoga');
 
     await app.restartProcess();
-    await app.perform(() => app.phone.apps.installApp({ name: 'Yoga' }));
+    await app.runAction(() => app.phone.apps.installApp({ name: 'Yoga' }));
 
     expect(queryButton('Yoga')).toBeNull();
   });
 
   test('a package with two launcher activities has two entries, each opening its own', async () => {
     const app = await renderLauncher({ apps: [{ name: 'Mail', secondActivityLabel: 'Maps' }] });
-    expect(await searchFor(app, '62')).toEqual(['Mail', 'Maps']);
+    expect(await searchByDigits(app, '62')).toEqual(['Mail', 'Maps']);
 
     await app.pressDigits('62');
     await app.pressButton('Maps');
@@ -58,7 +59,7 @@ describe('package changes', () => {
     const app = await renderLauncher();
     await pinToSlot(app, 'Maps', 1);
 
-    await app.perform(() => app.phone.apps.switchActivity('Maps'));
+    await app.runAction(() => app.phone.apps.switchActivity('Maps'));
     await app.pressButton('Maps');
 
     expect(app.phone.window.getOpenedApp()?.activityName).toMatch(/AlternateIcon$/);
@@ -68,9 +69,9 @@ describe('package changes', () => {
     const app = await renderLauncher({ apps: [{ name: 'Mail' }, { name: 'Maps' }] });
     await launchByKeypad(app, 'Maps');
 
-    await app.perform(() => app.phone.apps.switchActivity('Maps'));
+    await app.runAction(() => app.phone.apps.switchActivity('Maps'));
 
-    expect(await searchFor(app, '6')).toEqual(['Maps', 'Mail']);
+    expect(await searchByDigits(app, '6')).toEqual(['Maps', 'Mail']);
   });
 });
 
@@ -78,12 +79,12 @@ describe('absent apps', () => {
   test('the apps of an SD card that mounts after boot return with their pins', async () => {
     const app = await renderLauncher({ apps: [{ name: 'Chess', isOnSdCard: true }] });
     await pinToSlot(app, 'Chess', 1);
-    await app.perform(() => app.phone.reboot());
+    await app.runAction(() => app.phone.reboot());
     app.phone.apps.setSdCardMounted(false);
     await app.restartProcess();
     expect(queryButton('Chess')).toBeNull();
 
-    await app.perform(() => app.phone.apps.setSdCardMounted(true));
+    await app.runAction(() => app.phone.apps.setSdCardMounted(true));
 
     expect(queryButton('Chess')).toBeOnTheScreen();
   });
@@ -91,15 +92,15 @@ describe('absent apps', () => {
   test('an app that exists only in the work profile is listed and marked', async () => {
     const app = await renderLauncher({ apps: [{ name: 'Timesheet', profileId: WORK_PROFILE_ID }] });
 
-    expect(await searchFor(app, '846')).toEqual(['Timesheet, Work']);
+    expect(await searchByDigits(app, '846')).toEqual(['Timesheet, Work']);
   });
 
   test('the apps of a paused work profile are not listed', async () => {
     const app = await renderLauncher({ apps: [{ name: 'Timesheet', profileId: WORK_PROFILE_ID }] });
 
-    await app.perform(() => app.phone.apps.setWorkProfilePaused(true));
+    await app.runAction(() => app.phone.apps.setWorkProfilePaused(true));
 
-    expect(await searchFor(app, '846')).toEqual([]);
+    expect(await searchByDigits(app, '846')).toEqual([]);
   });
 });
 
@@ -133,9 +134,9 @@ describe('the scan at start', () => {
     await app.pressDigits('964');
     expect(app.getResultLabels()).toEqual([]);
 
-    await app.perform(() => app.phone.apps.switchToApp('Maps'));
+    await app.runAction(() => app.phone.apps.switchToApp('Maps'));
 
-    expect(await searchFor(app, '964')).toEqual(['Yoga']);
+    expect(await searchByDigits(app, '964')).toEqual(['Yoga']);
   });
 
   test('is not repeated on an ordinary resume', async () => {

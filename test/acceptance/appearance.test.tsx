@@ -18,7 +18,7 @@ test('a chosen theme applies at once, to the system bars too, and survives a res
 test('System follows the phone, and Dark does not', async () => {
   const app = await renderSettings();
 
-  await app.perform(() => app.phone.appearance.setAppearance({ colorScheme: 'light' }));
+  await app.runAction(() => app.phone.appearance.setAppearance({ colorScheme: 'light' }));
   expect(getTitle()).toHaveStyle({ color: '#101211' });
   await pressControl(app, 'radio', 'Dark');
 
@@ -31,7 +31,7 @@ test("dynamic colour takes the accent from the phone's palette, and follows it",
 
   await pressControl(app, 'switch', /Dynamic colour/);
   accents.add(getTheme(app).colors.accent);
-  await app.perform(() => app.phone.appearance.setAppearance({ paletteColor: '#b3261e' }));
+  await app.runAction(() => app.phone.appearance.setAppearance({ paletteColor: '#b3261e' }));
   accents.add(getTheme(app).colors.accent);
 
   expect(accents.size).toBe(3);
@@ -92,7 +92,7 @@ describe('with Premium', () => {
     await pressControl(app, 'radio', 'Ocean');
 
     await fillInput(app, 'Hex code', 'blue');
-    await app.perform(() => fireEvent(screen.getByLabelText('Hex code'), 'submitEditing'));
+    await app.runAction(() => fireEvent(screen.getByLabelText('Hex code'), 'submitEditing'));
 
     expect(screen.getByText(/Enter six characters/)).toBeOnTheScreen();
     expect(app.getState().settings.keypadColor).toBe('#1d4e89');

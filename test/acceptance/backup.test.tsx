@@ -15,7 +15,7 @@ import {
   pickFile,
   requestExport,
 } from './support/backup';
-import { searchFor } from './support/home';
+import { searchByDigits } from './support/home';
 import { enterPasskey, PASSKEY, renderWithHiddenApp, VAULT_APPS } from './support/vault';
 
 const BACKUP_TEXT = readFixture('backup-v1.json');
@@ -25,7 +25,7 @@ const getDialogKind = ({ phone }: RenderedLauncher) => phone.dialogs.getOpenDial
 
 test('acceptance check 10: two shortcuts and a folder return after an export, clearing app data and a restore', async () => {
   const app = await renderLauncher({ apps: [{ name: 'Maps' }] });
-  await app.perform(async () => {
+  await app.runAction(async () => {
     const target = 'https://example.com';
     await app.dispatch(saveShortcut(null, { type: 'web', label: 'Tickets', target }));
     await app.dispatch(saveShortcut(null, { type: 'call', label: 'Taxi', target: '12345' }));
@@ -36,17 +36,17 @@ test('acceptance check 10: two shortcuts and a folder return after an export, cl
   await app.answerDialog('confirm');
   expect(screen.getByText('Backup saved')).toBeOnTheScreen();
 
-  await app.perform(app.phone.clearAppData);
+  await app.runAction(app.phone.clearAppData);
   await app.restartProcess();
   await app.pressButton('Skip setup');
-  expect(await searchFor(app, '8')).toEqual([]);
+  expect(await searchByDigits(app, '8')).toEqual([]);
   await openBackupScreen(app);
   await app.pressButton(/Restore a backup/);
   await app.answerDialog(FILE_NAME);
   await app.pressButton('Restore');
 
   expect(screen.getByText('Backup restored')).toBeOnTheScreen();
-  expect(await searchFor(app, '8')).toEqual(['Taxi, Call', 'Tickets, Web', 'Travel, 0 apps']);
+  expect(await searchByDigits(app, '8')).toEqual(['Taxi, Call', 'Tickets, Web', 'Travel, 0 apps']);
 });
 
 describe('an export', () => {
@@ -76,8 +76,10 @@ describe('an export', () => {
 
   test('holds no passkey data, entitlement or lyrics server', async () => {
     const app = await renderWithHiddenApp();
-    await app.perform(() => app.dispatch(purchasePlan('lifetime')));
-    await app.perform(() => app.dispatch(settingsChanged({ lyricsServerUrl: 'https://lrc.test' })));
+    await app.runAction(() => app.dispatch(purchasePlan('lifetime')));
+    await app.runAction(() =>
+      app.dispatch(settingsChanged({ lyricsServerUrl: 'https://lrc.test' })),
+    );
     await openBackupScreen(app);
 
     await requestExport(app);
@@ -158,7 +160,7 @@ describe('a restore', () => {
     await enterPasskey(app, PASSKEY);
 
     expect(screen.getByText('Use biometrics for the vault?')).toBeOnTheScreen();
-    expect(await searchFor(app, '3')).toEqual(['Dating', 'Files']);
+    expect(await searchByDigits(app, '3')).toEqual(['Dating', 'Files']);
   });
 
   test('that was left under review cannot be resumed without the passkey', async () => {
@@ -183,7 +185,7 @@ describe('a restore', () => {
     const app = await renderLauncher();
     await openBackupScreen(app);
 
-    await app.perform(() => {
+    await app.runAction(() => {
       void app.dispatch(requestBackupOperation('pickBackup'));
       void app.dispatch(requestBackupOperation('pickBackup'));
     });

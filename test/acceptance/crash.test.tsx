@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { getSafeAreaMetrics, DISPLAY_SIZES } from '../../dev/phone/display';
+import { DISPLAY_SIZES, getSafeAreaMetrics } from '../../dev/phone/display';
 import { App } from '../../src/App';
 import { renderLauncher } from '../renderLauncher';
-import { queryButton } from './support/home';
+import { queryButton } from './support/elements';
 
 /** Renders the app with a native view that throws while `fault.isActive`. */
 async function renderWithFaultyView() {

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import type { BillingMode } from '../../dev/billing.fake';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { purchasePlan } from '../../src/features/premium/premiumThunks';
-import { selectSettings } from '../../src/features/settings/settingsSelectors';
 import { DEFAULT_SETTINGS } from '../../src/features/settings/settingsSchema';
+import { selectSettings } from '../../src/features/settings/settingsSelectors';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { PRODUCT_IDS } from '../../src/services/Billing';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
-import { queryButton } from './support/home';
-import { listLiveWidgets, placeStacks } from './support/widgets';
+import { queryButton } from './support/elements';
+import { addSampleStacks, listLiveWidgets } from './support/widgets';
 
 const PREMIUM_SETTINGS = {
   theme: 'monochrome',
@@ -21,18 +21,21 @@ const PREMIUM_SETTINGS = {
 /** The user has chosen every Premium setting, and has begun to buy the yearly plan in `mode`. */
 async function renderAfterPurchase(mode: BillingMode = 'succeed') {
   const app = await renderLauncher({ preparePhone: (phone) => phone.billing.setMode(mode) });
-  await app.perform(() => app.dispatch(settingsChanged(PREMIUM_SETTINGS)));
-  await app.perform(() => void app.dispatch(purchasePlan('yearly')));
+  await app.runAction(() => app.dispatch(settingsChanged(PREMIUM_SETTINGS)));
+  await app.runAction(() => void app.dispatch(purchasePlan('yearly')));
   return app;
 }
 
-function resumeAfter({ phone, perform }: RenderedLauncher, durationMs: number): Promise<void> {
-  return perform(() => phone.window.runInBackground(() => phone.clock.skipTime(durationMs)));
+function resumeAfterDuration(
+  { phone, runAction }: RenderedLauncher,
+  durationMs: number,
+): Promise<void> {
+  return runAction(() => phone.window.runInBackground(() => phone.clock.skipTime(durationMs)));
 }
 
 async function expireSubscription(app: RenderedLauncher): Promise<void> {
   app.phone.billing.setPurchasedProducts([]);
-  await resumeAfter(app, DAY_MS);
+  await resumeAfterDuration(app, DAY_MS);
 }
 
 const getCheckCount = ({ phone }: RenderedLauncher) =>
@@ -47,8 +50,8 @@ describe('a free phone does not contact the store', () => {
   test('on resume, in the foreground, at a start or in Settings', async () => {
     const app = await renderLauncher();
 
-    await resumeAfter(app, 30 * DAY_MS);
-    await app.perform(() => app.phone.clock.skipTime(2 * DAY_MS));
+    await resumeAfterDuration(app, 30 * DAY_MS);
+    await app.runAction(() => app.phone.clock.skipTime(2 * DAY_MS));
     await app.restartProcess();
     await app.openRoute({ name: 'settings' });
 
@@ -58,7 +61,7 @@ describe('a free phone does not contact the store', () => {
   test.each(['cancelled', 'refused'] as const)('after a %s purchase', async (mode) => {
     const app = await renderAfterPurchase(mode);
 
-    await resumeAfter(app, 30 * DAY_MS);
+    await resumeAfterDuration(app, 30 * DAY_MS);
 
     expect(getCheckCount(app)).toBe(0);
   });
@@ -67,7 +70,7 @@ describe('a free phone does not contact the store', () => {
     const app = await renderAfterPurchase();
     await expireSubscription(app);
 
-    await resumeAfter(app, 30 * DAY_MS);
+    await resumeAfterDuration(app, 30 * DAY_MS);
 
     expect(getCheckCount(app)).toBe(1);
   });
@@ -77,11 +80,11 @@ describe("a paying user's entitlement is checked", () => {
   test('on resume, at most once a day, also across a restart', async () => {
     const app = await renderAfterPurchase();
 
-    await resumeAfter(app, DAY_MS - MINUTE_MS);
+    await resumeAfterDuration(app, DAY_MS - MINUTE_MS);
     await app.restartProcess();
     expect(getCheckCount(app)).toBe(0);
-    await resumeAfter(app, MINUTE_MS);
-    await resumeAfter(app, 23 * HOUR_MS);
+    await resumeAfterDuration(app, MINUTE_MS);
+    await resumeAfterDuration(app, 23 * HOUR_MS);
 
     expect(getCheckCount(app)).toBe(1);
   });
@@ -90,7 +93,7 @@ describe("a paying user's entitlement is checked", () => {
     const app = await renderAfterPurchase();
 
     for (let halfDayCount = 0; halfDayCount < 20; halfDayCount++) {
-      await app.perform(() => app.phone.clock.skipTime(DAY_MS / 2));
+      await app.runAction(() => app.phone.clock.skipTime(DAY_MS / 2));
     }
 
     expect(getCheckCount(app)).toBe(10);
@@ -99,9 +102,9 @@ describe("a paying user's entitlement is checked", () => {
 
   test('never in the background', async () => {
     const app = await renderAfterPurchase();
-    await app.perform(() => app.phone.screenLock.setLocked(true));
+    await app.runAction(() => app.phone.screenLock.setLocked(true));
 
-    await app.perform(() => app.phone.clock.skipTime(3 * DAY_MS));
+    await app.runAction(() => app.phone.clock.skipTime(3 * DAY_MS));
 
     expect(getCheckCount(app)).toBe(0);
   });
@@ -110,10 +113,10 @@ describe("a paying user's entitlement is checked", () => {
     const app = await renderAfterPurchase();
     app.phone.billing.setMode('offline');
 
-    await resumeAfter(app, DAY_MS);
-    await resumeAfter(app, HOUR_MS - MINUTE_MS);
+    await resumeAfterDuration(app, DAY_MS);
+    await resumeAfterDuration(app, HOUR_MS - MINUTE_MS);
     expect(getCheckCount(app)).toBe(1);
-    await resumeAfter(app, MINUTE_MS);
+    await resumeAfterDuration(app, MINUTE_MS);
 
     expect(getCheckCount(app)).toBe(2);
   });
@@ -124,7 +127,7 @@ describe('an unsettled purchase', () => {
     const app = await renderAfterPurchase('pending');
     expect(isPremiumFontShown()).toBe(false);
 
-    await app.perform(() => app.phone.killProcess());
+    await app.runAction(() => app.phone.killProcess());
     app.phone.billing.settlePendingPurchases('paid');
     await app.restartProcess();
 
@@ -134,7 +137,7 @@ describe('an unsettled purchase', () => {
   test('is found at the next start when the process died during the purchase', async () => {
     const app = await renderAfterPurchase('slow');
 
-    await app.perform(() => app.phone.killProcess());
+    await app.runAction(() => app.phone.killProcess());
     app.phone.billing.setMode('succeed');
     app.phone.billing.setPurchasedProducts([PRODUCT_IDS.yearly]);
     await app.restartProcess();
@@ -148,10 +151,10 @@ describe('offline', () => {
     const app = await renderAfterPurchase();
     app.phone.billing.setMode('offline');
 
-    await resumeAfter(app, 7 * DAY_MS);
+    await resumeAfterDuration(app, 7 * DAY_MS);
     await app.restartProcess();
     expect(isPremiumFontShown()).toBe(true);
-    await resumeAfter(app, MINUTE_MS);
+    await resumeAfterDuration(app, MINUTE_MS);
 
     expect(isPremiumFontShown()).toBe(false);
   });
@@ -159,7 +162,7 @@ describe('offline', () => {
   test('after 7 days the paywall offers a check, and no second purchase', async () => {
     const app = await renderAfterPurchase();
     app.phone.billing.setMode('offline');
-    await resumeAfter(app, 8 * DAY_MS);
+    await resumeAfterDuration(app, 8 * DAY_MS);
     await app.openRoute({ name: 'paywall' });
     expect(screen.getByRole('heading', { name: 'Premium is paused' })).toBeOnTheScreen();
     expect(queryButton('Buy Lifetime')).toBeNull();
@@ -187,7 +190,7 @@ describe('on expiry', () => {
 
   test('the first 3 widgets stay live, and the fourth is locked until a renewal', async () => {
     const app = await renderAfterPurchase();
-    await placeStacks(app, [['Forecast'], ['Steps'], ['Next event'], ['Balance']]);
+    await addSampleStacks(app, [['Forecast'], ['Steps'], ['Next event'], ['Balance']]);
 
     await expireSubscription(app);
     await app.openRoute({ name: 'widgetCenter' });

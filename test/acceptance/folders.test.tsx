@@ -4,8 +4,9 @@ import { getItemId } from '../../dev/scenarios/baseStates';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { createFolder } from '../../src/features/folders/foldersThunks';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
+import { queryButton } from './support/elements';
 import { fillInput, pressControl } from './support/forms';
-import { openItemActions, pinToSlot, queryButton, searchFor } from './support/home';
+import { openItemActions, pinToSlot, searchByDigits } from './support/home';
 
 const APPS = [{ name: 'Café' }, { name: 'Flights' }, { name: 'Hotels' }];
 const TRAVEL_DIGITS = '872';
@@ -13,7 +14,7 @@ const TRAVEL_DIGITS = '872';
 /** A phone with the folder Travel, which holds Flights and Hotels. */
 async function renderWithFolder() {
   const app = await renderLauncher({ apps: APPS });
-  await app.perform(async () => {
+  await app.runAction(async () => {
     const folderId = await app.dispatch(createFolder('Travel'));
     for (const name of ['Hotels', 'Flights']) {
       await app.dispatch(updateAppPreferences(app.getAppEntry(name).id, { folderId }));
@@ -58,7 +59,7 @@ describe('creating a folder', () => {
     await pressControl(app, 'checkbox', 'Flights');
     await app.restartProcess();
 
-    expect(await searchFor(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
+    expect(await searchByDigits(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
   });
 
   test.each([
@@ -105,7 +106,7 @@ describe('on Home', () => {
 
   test('an empty folder offers to add apps', async () => {
     const app = await renderLauncher({ apps: APPS });
-    await app.perform(() => app.dispatch(createFolder('Travel')));
+    await app.runAction(() => app.dispatch(createFolder('Travel')));
     await app.pressDigits(TRAVEL_DIGITS);
 
     await app.pressButton('Travel, 0 apps');
@@ -117,10 +118,10 @@ describe('on Home', () => {
   test('an uninstalled app leaves its folder for good', async () => {
     const app = await renderWithFolder();
 
-    await app.perform(() => app.phone.apps.removeApp('Hotels'));
-    await app.perform(() => app.phone.apps.installApp({ name: 'Hotels' }));
+    await app.runAction(() => app.phone.apps.removeApp('Hotels'));
+    await app.runAction(() => app.phone.apps.installApp({ name: 'Hotels' }));
 
-    expect(await searchFor(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
+    expect(await searchByDigits(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
   });
 });
 
@@ -131,7 +132,7 @@ describe('the editor', () => {
     await app.pressButton('Remove Hotels from this folder');
 
     expect(screen.queryByText('Hotels')).toBeNull();
-    expect(await searchFor(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
+    expect(await searchByDigits(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
   });
 
   test('renames the folder, which changes its code', async () => {
@@ -141,8 +142,8 @@ describe('the editor', () => {
     await fillInput(app, 'Name', 'Weekend');
     await app.pressButton('Save');
 
-    expect(await searchFor(app, '933')).toEqual(['Weekend, 2 apps']);
-    expect(await searchFor(app, TRAVEL_DIGITS)).toEqual([]);
+    expect(await searchByDigits(app, '933')).toEqual(['Weekend, 2 apps']);
+    expect(await searchByDigits(app, TRAVEL_DIGITS)).toEqual([]);
   });
 
   test('deletes the folder and its pin after a confirmation, and keeps its apps', async () => {
@@ -189,7 +190,7 @@ describe('the app picker', () => {
 
     await pressControl(app, 'checkbox', 'Hotels, In Travel');
 
-    expect(await searchFor(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
+    expect(await searchByDigits(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
   });
 });
 
@@ -201,7 +202,7 @@ describe('Item Actions', () => {
 
     await pressControl(app, 'radio', 'Travel');
 
-    expect(await searchFor(app, TRAVEL_DIGITS)).toEqual(['Travel, 3 apps']);
+    expect(await searchByDigits(app, TRAVEL_DIGITS)).toEqual(['Travel, 3 apps']);
   });
 
   test('adds an app to a new folder', async () => {
@@ -212,7 +213,7 @@ describe('Item Actions', () => {
     await submitNewFolder(app, 'Weekend');
 
     expect(screen.getByText('Added to Weekend')).toBeOnTheScreen();
-    expect(await searchFor(app, '933')).toEqual(['Weekend, 1 app']);
+    expect(await searchByDigits(app, '933')).toEqual(['Weekend, 1 app']);
   });
 
   test('removes an app from its folder', async () => {
@@ -222,6 +223,6 @@ describe('Item Actions', () => {
 
     await app.pressButton('Remove from folder');
 
-    expect(await searchFor(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
+    expect(await searchByDigits(app, TRAVEL_DIGITS)).toEqual(['Travel, 1 app']);
   });
 });

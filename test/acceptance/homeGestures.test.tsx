@@ -3,12 +3,12 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
-import { performAction } from './support/glance';
+import { fireAccessibilityAction } from './support/elements';
 
 const getClock = () => screen.getByHintText('Opens the focus timer');
 
 const fireGesture = (app: RenderedLauncher, testId: string, events?: object[]) =>
-  app.perform(() => fireGestureHandler(getByGestureTestId(testId), events));
+  app.runAction(() => fireGestureHandler(getByGestureTestId(testId), events));
 
 describe('double tap', () => {
   test('acceptance check 8: with the accessibility permission it locks the screen', async () => {
@@ -46,7 +46,7 @@ describe.each([
   test('opens on its TalkBack action', async () => {
     const app = await renderLauncher();
 
-    await performAction(app, getClock(), actionName);
+    await fireAccessibilityAction(app, getClock(), actionName);
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   });
@@ -74,7 +74,7 @@ test('a long press on empty space opens the menu', async () => {
 test("TalkBack's lock action locks the screen", async () => {
   const app = await renderLauncher();
 
-  await performAction(app, getClock(), 'lockScreen');
+  await fireAccessibilityAction(app, getClock(), 'lockScreen');
 
   expect(app.phone.screenLock.isLocked()).toBe(true);
 });

@@ -1,12 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
-import { openItemActions, pinToSlot, queryButton, searchFor } from './support/home';
+import { queryButton } from './support/elements';
+import { fillInput } from './support/forms';
+import { openItemActions, pinToSlot, searchByDigits } from './support/home';
 
 async function typeNewName(app: RenderedLauncher, label: string, newName: string) {
   await openItemActions(app, label);
   await app.pressButton('Rename');
-  await app.perform(() => fireEvent.changeText(screen.getByLabelText('Name'), newName));
+  await fillInput(app, 'Name', newName);
 }
 
 async function renameApp(app: RenderedLauncher, label: string, newName: string) {
@@ -26,7 +28,7 @@ test('the sheet closes when its app is disabled', async () => {
   const app = await renderLauncher();
   await openItemActions(app, 'Maps');
 
-  await app.perform(() => app.phone.apps.setAppEnabled('Maps', false));
+  await app.runAction(() => app.phone.apps.setAppEnabled('Maps', false));
 
   expect(queryButton('Rename')).toBeNull();
   expect(queryButton('OK')).toBeOnTheScreen();
@@ -80,8 +82,8 @@ describe('rename', () => {
 
     await renameApp(app, 'Maps', '  Routes ');
 
-    expect(await searchFor(app, '768')).toEqual(['Routes']);
-    expect(await searchFor(app, '627')).toEqual(['Routes']);
+    expect(await searchByDigits(app, '768')).toEqual(['Routes']);
+    expect(await searchByDigits(app, '627')).toEqual(['Routes']);
   });
 
   test('the original name can be restored', async () => {
@@ -92,7 +94,7 @@ describe('rename', () => {
 
     await app.pressButton('Go back to “Maps”');
 
-    expect(await searchFor(app, '627')).toEqual(['Maps']);
+    expect(await searchByDigits(app, '627')).toEqual(['Maps']);
   });
 
   test('a name is shown as typed, whatever its characters', async () => {
@@ -101,7 +103,7 @@ describe('rename', () => {
     await renameApp(app, 'Maps', `<b>'); {{x}} $t(a)`);
     await app.restartProcess();
 
-    expect(await searchFor(app, '627')).toEqual([`<b>'); {{x}} $t(a)`]);
+    expect(await searchByDigits(app, '627')).toEqual([`<b>'); {{x}} $t(a)`]);
   });
 
   test.each([
@@ -154,7 +156,7 @@ describe('system actions', () => {
 
     await app.answerDialog('confirm');
 
-    expect(await searchFor(app, '964')).toEqual([]);
+    expect(await searchByDigits(app, '964')).toEqual([]);
   });
 
   test('a cancelled uninstall changes nothing', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '../../src/constants/time';
 import { renderLauncher } from '../renderLauncher';
-import { queryButton, queryTypedDigits } from './support/home';
-
-const MINUTE_MS = 60_000;
+import { queryButton } from './support/elements';
+import { queryTypedDigits } from './support/home';
 
 describe('typing', () => {
   test('an empty input shows no results', async () => {
@@ -58,9 +58,9 @@ describe('typing', () => {
   });
 
   test('hardware keys that arrive within one frame are all typed', async () => {
-    const { phone, perform } = await renderLauncher();
+    const { phone, runAction } = await renderLauncher();
 
-    await perform(() =>
+    await runAction(() =>
       (['2', '2', '5'] as const).forEach((key) => phone.window.pressHardwareKey(key)),
     );
 
@@ -68,10 +68,10 @@ describe('typing', () => {
   });
 
   test('hardware keys do not type behind a sheet', async () => {
-    const { phone, perform, pressKey, pressBack } = await renderLauncher();
+    const { phone, runAction, pressKey, pressBack } = await renderLauncher();
     await pressKey('Menu');
 
-    await perform(() => phone.window.pressHardwareKey('2'));
+    await runAction(() => phone.window.pressHardwareKey('2'));
     await pressBack();
 
     expect(queryTypedDigits()).toBeNull();
@@ -191,24 +191,24 @@ describe('the clock', () => {
   });
 
   test('follows a change to the 12-hour format', async () => {
-    const { phone, perform } = await renderLauncher();
+    const { phone, runAction } = await renderLauncher();
 
-    await perform(() => phone.clock.setTimeFormat({ is24Hour: false, locale: 'en-US' }));
+    await runAction(() => phone.clock.setTimeFormat({ is24Hour: false, locale: 'en-US' }));
 
     expect(queryButton(/^9:41\sAM, Sunday, January 10$/)).toBeOnTheScreen();
   });
 
   test('follows a change of time zone', async () => {
-    const { phone, perform } = await renderLauncher();
+    const { phone, runAction } = await renderLauncher();
 
-    await perform(() => phone.clock.setTimeFormat({ timeZone: 'Asia/Tokyo' }));
+    await runAction(() => phone.clock.setTimeFormat({ timeZone: 'Asia/Tokyo' }));
 
     expect(screen.getByText('18:41')).toBeOnTheScreen();
   });
 
   test('catches up on return from another app', async () => {
-    const { phone, perform, advanceTime, pressHome } = await renderLauncher();
-    await perform(() => phone.apps.switchToApp('Maps'));
+    const { phone, runAction, advanceTime, pressHome } = await renderLauncher();
+    await runAction(() => phone.apps.switchToApp('Maps'));
     await advanceTime(30 * MINUTE_MS);
 
     await pressHome();

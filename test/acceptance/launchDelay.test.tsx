@@ -6,8 +6,9 @@ import { createFolder } from '../../src/features/folders/foldersThunks';
 import { pinItem } from '../../src/features/library/libraryChanges';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
+import { queryButton } from './support/elements';
 import { pressControl } from './support/forms';
-import { openItemActions, queryButton, searchFor } from './support/home';
+import { openItemActions, searchByDigits } from './support/home';
 import { arrangeHiddenApp } from './support/vault';
 
 const DELAY_MS = 5 * SECOND_MS;
@@ -15,7 +16,7 @@ const DELAY_MS = 5 * SECOND_MS;
 /** Both apps match 8, and Taxi is first until Video has a counted launch. */
 async function renderWithDelayedApp() {
   const app = await renderLauncher({ apps: [{ name: 'Taxi' }, { name: 'Video' }] });
-  await app.perform(() =>
+  await app.runAction(() =>
     app.dispatch(updateAppPreferences(getVideoId(app), { launchDelaySec: 5 })),
   );
   return app;
@@ -30,7 +31,7 @@ async function openFromResults(app: RenderedLauncher): Promise<void> {
   await app.pressButton('Video');
 }
 
-async function waitAndOpen(app: RenderedLauncher): Promise<void> {
+async function openAfterCountdown(app: RenderedLauncher): Promise<void> {
   await app.advanceTime(DELAY_MS);
   await app.pressButton('Open');
 }
@@ -42,11 +43,11 @@ const LAUNCH_PATHS: Record<string, (app: RenderedLauncher) => Promise<void>> = {
     await app.pressKey('OK');
   },
   'a pin': async (app) => {
-    await app.perform(() => app.dispatch(pinItem(getVideoId(app), 0)));
+    await app.runAction(() => app.dispatch(pinItem(getVideoId(app), 0)));
     await app.pressButton('Video');
   },
   'a folder': async (app) => {
-    await app.perform(async () => {
+    await app.runAction(async () => {
       const folderId = await app.dispatch(createFolder('Fun'));
       await app.dispatch(updateAppPreferences(getVideoId(app), { folderId }));
     });
@@ -64,7 +65,7 @@ const LAUNCH_PATHS: Record<string, (app: RenderedLauncher) => Promise<void>> = {
     await app.pressButton(/^Video/);
   },
   'Quick Open': async (app) => {
-    await app.perform(() => app.dispatch(settingsChanged({ quickOpen: true })));
+    await app.runAction(() => app.dispatch(settingsChanged({ quickOpen: true })));
     await app.pressDigits('843');
     await app.advanceTime(500);
   },
@@ -78,7 +79,7 @@ test.each(Object.entries(LAUNCH_PATHS))(
     await launch(app);
     expect(queryCountdown()).toBeOnTheScreen();
     expect(getOpenedLabel(app)).toBeNull();
-    await waitAndOpen(app);
+    await openAfterCountdown(app);
 
     expect(getOpenedLabel(app)).toBe('Video');
   },
@@ -107,7 +108,7 @@ test('Open is disabled until the delay ends, even if the wall clock is set forwa
   const app = await renderWithDelayedApp();
   await openFromResults(app);
 
-  await app.perform(() => app.phone.clock.shiftWallClock(MINUTE_MS));
+  await app.runAction(() => app.phone.clock.shiftWallClock(MINUTE_MS));
   await app.advanceTime(DELAY_MS - 1);
 
   expect(queryButton('Open in 1')).toBeDisabled();
@@ -131,22 +132,22 @@ test('"Not now" opens nothing and counts no launch', async () => {
 
   expect(queryCountdown()).toBeNull();
   expect(getOpenedLabel(app)).toBeNull();
-  expect(await searchFor(app, '8')).toEqual(['Taxi', 'Video']);
+  expect(await searchByDigits(app, '8')).toEqual(['Taxi', 'Video']);
 });
 
 test('Open counts the launch', async () => {
   const app = await renderWithDelayedApp();
   await openFromResults(app);
 
-  await waitAndOpen(app);
+  await openAfterCountdown(app);
 
-  expect(await searchFor(app, '8')).toEqual(['Video', 'Taxi']);
+  expect(await searchByDigits(app, '8')).toEqual(['Video', 'Taxi']);
 });
 
 test('the countdown says when the app was last opened', async () => {
   const app = await renderWithDelayedApp();
   await openFromResults(app);
-  await waitAndOpen(app);
+  await openAfterCountdown(app);
   await app.advanceTime(12 * MINUTE_MS);
   await app.pressHome();
 
@@ -159,7 +160,7 @@ test('the delay cannot be waited out in another app', async () => {
   const app = await renderWithDelayedApp();
   await openFromResults(app);
 
-  await app.perform(() => app.phone.apps.switchToApp('Taxi'));
+  await app.runAction(() => app.phone.apps.switchToApp('Taxi'));
   await app.advanceTime(DELAY_MS);
   await app.pressBack();
 
@@ -170,7 +171,7 @@ test('the countdown closes when its app is uninstalled', async () => {
   const app = await renderWithDelayedApp();
   await openFromResults(app);
 
-  await app.perform(() => app.phone.apps.removeApp('Video'));
+  await app.runAction(() => app.phone.apps.removeApp('Video'));
 
   expect(queryCountdown()).toBeNull();
 });

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { LYRICS_SERVER_URL } from '../lyrics.fake';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
+import { getTexts } from './support/elements';
 import { fillInput, pressControl } from './support/forms';
-import { getTexts, LYRICS_SERVER_URL, playMusic } from './support/glance';
+import { FIRST_LINE, playMusic } from './support/media';
 
-const FIRST_LINE = 'First line of the song';
 const PLAYER_TEXTS = /Slow Morning|Harbour Lights| line/;
 
 async function submitServer(app: RenderedLauncher, address: string): Promise<void> {
@@ -43,7 +44,7 @@ describe('lookup', () => {
     expect(getTexts(PLAYER_TEXTS)).toEqual(['Slow Morning', 'Harbour Lights']);
     await app.pressButton(/Slow Morning/);
     await app.pressButton('Media filter');
-    await app.perform(() => fireEvent(screen.getByLabelText('Lyrics server'), 'submitEditing'));
+    await app.runAction(() => fireEvent(screen.getByLabelText('Lyrics server'), 'submitEditing'));
 
     expect(app.phone.lyrics.listRequests()).toEqual([]);
   });
@@ -52,9 +53,9 @@ describe('lookup', () => {
     const app = await renderLauncher();
     await playMusic(app);
 
-    await app.perform(() => app.phone.media.updatePlayback('Music', { positionMs: 13_000 }));
+    await app.runAction(() => app.phone.media.updatePlayback('Music', { positionMs: 13_000 }));
     await app.pressHome();
-    await app.perform(() => void app.flushPersistedState());
+    await app.runAction(() => void app.flushPersistedState());
     await app.restartProcess();
 
     expect(screen.getByText(FIRST_LINE)).toBeOnTheScreen();

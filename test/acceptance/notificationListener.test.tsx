@@ -2,15 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import type { Route } from '../../src/features/navigation/routes';
 import { renderLauncher } from '../renderLauncher';
-import { getTexts, performAndFlush, playMusic, postNotifications } from './support/glance';
+import { getTexts } from './support/elements';
+import { FIRST_LINE, playMusic } from './support/media';
+import { postNotifications, runAndFlushNotifications } from './support/notifications';
 
 const ACCESS_PROMPT = 'Allow notification access';
 
-const PLACES: [name: string, route: Route | null, content: string][] = [
+const NOTIFICATION_VIEWS: [name: string, route: Route | null, content: string][] = [
   ['the chip', null, '1 notification'],
   ['Quick Glance', { name: 'quickGlance' }, 'Tickets'],
   ['the Notification Center', { name: 'notificationCenter' }, 'Tickets'],
-  ['the lyrics sheet', { name: 'lyrics' }, 'First line of the song'],
+  ['the lyrics sheet', { name: 'lyrics' }, FIRST_LINE],
 ];
 
 async function renderWithContent(route: Route | null, notificationAccess: boolean) {
@@ -32,36 +34,42 @@ describe('access', () => {
     expect(screen.getByRole('button', { name: 'Allow access' })).toBeOnTheScreen();
   });
 
-  test.each(PLACES)('%s recovers when its button grants access', async (_name, route, content) => {
-    const app = await renderWithContent(route, false);
-    if (!route) await app.pressButton(ACCESS_PROMPT);
+  test.each(NOTIFICATION_VIEWS)(
+    '%s recovers when its button grants access',
+    async (_name, route, content) => {
+      const app = await renderWithContent(route, false);
+      if (!route) await app.pressButton(ACCESS_PROMPT);
 
-    await app.pressButton('Allow access');
-    await app.answerDialog('allow');
-    if (!route) await app.pressBack();
+      await app.pressButton('Allow access');
+      await app.answerDialog('allow');
+      if (!route) await app.pressBack();
 
-    expect(screen.getByText(content)).toBeOnTheScreen();
-    expect(screen.queryByText(ACCESS_PROMPT)).toBeNull();
-  });
+      expect(screen.getByText(content)).toBeOnTheScreen();
+      expect(screen.queryByText(ACCESS_PROMPT)).toBeNull();
+    },
+  );
 
-  test.each(PLACES)('%s follows changes of access while open', async (_name, route, content) => {
-    const app = await renderWithContent(route, true);
-    const setAccess = (isGranted: boolean) =>
-      app.perform(() => app.phone.permissions.setGranted('notificationAccess', isGranted));
-    const pattern = new RegExp(`^(${content}|${ACCESS_PROMPT})$`);
+  test.each(NOTIFICATION_VIEWS)(
+    '%s follows changes of access while open',
+    async (_name, route, content) => {
+      const app = await renderWithContent(route, true);
+      const setAccess = (isGranted: boolean) =>
+        app.runAction(() => app.phone.permissions.setGranted('notificationAccess', isGranted));
+      const pattern = new RegExp(`^(${content}|${ACCESS_PROMPT})$`);
 
-    await setAccess(false);
-    expect(getTexts(pattern)).toEqual([ACCESS_PROMPT]);
+      await setAccess(false);
+      expect(getTexts(pattern)).toEqual([ACCESS_PROMPT]);
 
-    await setAccess(true);
-    expect(getTexts(pattern)).toEqual([content]);
-  });
+      await setAccess(true);
+      expect(getTexts(pattern)).toEqual([content]);
+    },
+  );
 });
 
 describe('connection', () => {
   test('a listener that the system unbinds is bound again', async () => {
     const app = await renderLauncher();
-    await performAndFlush(app, app.phone.notifications.disconnectListener);
+    await runAndFlushNotifications(app, app.phone.notifications.disconnectListener);
 
     await postNotifications(app, 'Mail', { title: 'Tickets' });
 
@@ -72,7 +80,7 @@ describe('connection', () => {
     const app = await renderWithContent({ name: 'quickGlance' }, true);
     app.phone.faults.suspendCalls('notificationListener.requestRebind');
 
-    await performAndFlush(app, app.phone.notifications.disconnectListener);
+    await runAndFlushNotifications(app, app.phone.notifications.disconnectListener);
 
     expect(screen.getByText('Connecting to your notifications…')).toBeOnTheScreen();
   });
@@ -90,13 +98,13 @@ describe('connection', () => {
 
   test('a notification posted in the background is read only on resume', async () => {
     const app = await renderLauncher();
-    await app.perform(() => app.phone.screenLock.setLocked(true));
+    await app.runAction(() => app.phone.screenLock.setLocked(true));
     const backgroundState = app.getState();
 
     await postNotifications(app, 'Mail', { title: 'Tickets' });
     expect(app.getState()).toBe(backgroundState);
 
-    await app.perform(() => app.phone.screenLock.setLocked(false));
+    await app.runAction(() => app.phone.screenLock.setLocked(false));
     expect(screen.getByText('1 notification')).toBeOnTheScreen();
   });
 });
@@ -104,13 +112,13 @@ describe('connection', () => {
 describe('a burst of 500', () => {
   test('is one store update, which a key press does not wait for', async () => {
     const app = await renderLauncher();
-    await app.perform(() => app.phone.notifications.postBurst(500));
+    await app.runAction(() => app.phone.notifications.postBurst(500));
     await app.pressDigits('225');
     expect(app.getResultLabels()).toContain('Calculator');
     await app.longPressKey('Delete');
     const handleUpdate = jest.fn();
 
-    await performAndFlush(app, () => app.launcher.store.subscribe(handleUpdate));
+    await runAndFlushNotifications(app, () => app.launcher.store.subscribe(handleUpdate));
 
     expect(handleUpdate).toHaveBeenCalledTimes(1);
     expect(screen.getByText('500 notifications')).toBeOnTheScreen();
@@ -118,7 +126,7 @@ describe('a burst of 500', () => {
 
   test('mounts only the first rows of the Notification Center', async () => {
     const app = await renderLauncher();
-    await performAndFlush(app, () => app.phone.notifications.postBurst(500));
+    await runAndFlushNotifications(app, () => app.phone.notifications.postBurst(500));
 
     await app.pressButton('500 notifications');
 
@@ -137,7 +145,7 @@ test('notification text reaches neither storage nor the log', async () => {
   await app.pressButton(/Secret title/);
   phone.faults.failNextCall('notificationListener.dismissNotifications');
   await app.pressButton('Clear all');
-  await app.perform(() => void app.flushPersistedState());
+  await app.runAction(() => void app.flushPersistedState());
 
   const databaseText = Buffer.from(phone.database.exportFile()!).toString();
   const keyValueText = JSON.stringify([

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/constants/time';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { renderLauncher } from '../renderLauncher';
-import { getTexts, performAction, postNotifications } from './support/glance';
+import { fireAccessibilityAction, getTexts } from './support/elements';
+import { postNotifications } from './support/notifications';
 import { arrangeHiddenApp } from './support/vault';
 
 async function renderWithMail() {
@@ -18,7 +19,7 @@ describe('chip', () => {
   test('a playing podcast and an ongoing download are not counted', async () => {
     const { app } = await renderWithMail();
 
-    await app.perform(() => app.phone.media.startPlayback('Podcasts'));
+    await app.runAction(() => app.phone.media.startPlayback('Podcasts'));
     await postNotifications(app, 'Files', { title: 'Downloading', isOngoing: true });
 
     expect(screen.getByRole('button', { name: '1 notification' })).toBeOnTheScreen();
@@ -71,7 +72,7 @@ describe('Notification Center', () => {
   test('a renamed app is listed under its alias', async () => {
     const { app } = await renderWithMail();
     const appId = app.getAppEntry('Mail').id;
-    await app.perform(() => app.dispatch(updateAppPreferences(appId, { alias: 'Post' })));
+    await app.runAction(() => app.dispatch(updateAppPreferences(appId, { alias: 'Post' })));
 
     await app.pressButton('1 notification');
 
@@ -90,7 +91,7 @@ describe('Notification Center', () => {
   test("the app's launch delay comes before the notification opens", async () => {
     const { app } = await renderWithMail();
     const appId = app.getAppEntry('Mail').id;
-    await app.perform(() => app.dispatch(updateAppPreferences(appId, { launchDelaySec: 5 })));
+    await app.runAction(() => app.dispatch(updateAppPreferences(appId, { launchDelaySec: 5 })));
     await app.pressButton('1 notification');
 
     await app.pressButton(/Tickets/);
@@ -115,7 +116,7 @@ describe('Notification Center', () => {
     const { app, getPhoneTitles } = await renderWithMail();
     await app.pressButton('1 notification');
 
-    await performAction(app, screen.getByRole('button', { name: /Tickets/ }), 'dismiss');
+    await fireAccessibilityAction(app, screen.getByRole('button', { name: /Tickets/ }), 'dismiss');
 
     expect(screen.getByText('All clear')).toBeOnTheScreen();
     expect(getPhoneTitles()).toEqual([]);
@@ -135,7 +136,7 @@ describe('Notification Center', () => {
     const { app, getPhoneTitles } = await renderWithMail();
     await arrangeHiddenApp(app, 'Dating');
     await postNotifications(app, 'Dating', { title: 'New match' });
-    await app.perform(() => app.phone.media.startPlayback('Music'));
+    await app.runAction(() => app.phone.media.startPlayback('Music'));
     await app.openRoute({ name: 'notificationCenter' });
 
     await app.pressButton('Clear all');

@@ -99,7 +99,7 @@ test("after a kill in Android's settings, the same step resumes with its result"
   const app = await renderNotificationStep();
   await app.pressButton('Allow access');
 
-  await app.perform(app.phone.killProcess);
+  await app.runAction(app.phone.killProcess);
   app.phone.permissions.setGranted('notificationAccess', true);
   await app.restartProcess();
 

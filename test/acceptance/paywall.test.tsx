@@ -4,8 +4,8 @@ import { SLOW_REPLY_MS, type BillingMode } from '../../dev/billing.fake';
 import { purchasePlan } from '../../src/features/premium/premiumThunks';
 import { PRODUCT_IDS } from '../../src/services/Billing';
 import { renderLauncher } from '../renderLauncher';
+import { queryButton } from './support/elements';
 import { pressControl } from './support/forms';
-import { queryButton } from './support/home';
 
 const UNREACHABLE_MESSAGE = /^Can't reach Google Play/;
 
@@ -89,7 +89,7 @@ describe('a purchase', () => {
     await app.pressButton('Buy Lifetime');
     await app.pressButton('Restore purchase');
     // A tap can also arrive before the render that disables the button.
-    await app.perform(() => app.dispatch(purchasePlan('lifetime')));
+    await app.runAction(() => app.dispatch(purchasePlan('lifetime')));
     await app.advanceTime(SLOW_REPLY_MS);
 
     expect(app.phone.billing.getRequestCount()).toBe(requestCount);
@@ -101,7 +101,7 @@ describe('a purchase', () => {
     app.phone.faults.failNextCall('billing.purchase', 'UNAVAILABLE');
     await app.pressButton('Buy Lifetime');
 
-    await app.perform(() =>
+    await app.runAction(() =>
       app.phone.window.runInBackground(() =>
         app.phone.billing.setPurchasedProducts([PRODUCT_IDS.lifetime]),
       ),
@@ -117,7 +117,7 @@ describe('a purchase', () => {
     await app.openRoute({ name: 'paywall' });
     await app.pressButton('Buy Lifetime');
 
-    await app.perform(deliverReplies);
+    await app.runAction(deliverReplies);
 
     expect(queryHeading('You have Premium')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('a pending purchase', () => {
   ] as const)('that is %s changes the title to "%s"', async (outcome, title) => {
     const app = await renderPendingPurchase();
 
-    await app.perform(() => app.phone.billing.settlePendingPurchases(outcome));
+    await app.runAction(() => app.phone.billing.settlePendingPurchases(outcome));
 
     expect(queryHeading(title)).toBeOnTheScreen();
   });
@@ -147,10 +147,10 @@ describe('a pending purchase', () => {
   test('that is paid during an earlier check is not lost', async () => {
     const app = await renderPendingPurchase();
     const deliverReplies = app.phone.billing.suspendEntitlementReplies();
-    await app.perform(() => app.phone.window.runInBackground(() => {}));
+    await app.runAction(() => app.phone.window.runInBackground(() => {}));
 
-    await app.perform(() => app.phone.billing.settlePendingPurchases('paid'));
-    await app.perform(deliverReplies);
+    await app.runAction(() => app.phone.billing.settlePendingPurchases('paid'));
+    await app.runAction(deliverReplies);
 
     expect(queryHeading('You have Premium')).toBeOnTheScreen();
   });

@@ -3,28 +3,28 @@ import { screen } from '@testing-library/react-native';
 import type { SessionUpdate } from '../../dev/phone/mediaSessions.fake';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
-import { getTexts, playMusic } from './support/glance';
+import { getTexts } from './support/elements';
+import { FIRST_LINE, playMusic } from './support/media';
 import { arrangeHiddenApp } from './support/vault';
 
-const FIRST_LINE = 'First line of the song';
 const SECOND_LINE = 'Second line, a little higher';
 const MS_TO_SECOND_LINE = 11_600;
 
 const getLine = () => getTexts(/ line|kettle/)[0];
 
-async function renderPlaying() {
+async function renderWithPlayback() {
   const app = await renderLauncher();
   await playMusic(app);
   return app;
 }
 
 const updatePlayback = (app: RenderedLauncher, update: SessionUpdate) =>
-  app.perform(() => app.phone.media.updatePlayback('Music', update));
+  app.runAction(() => app.phone.media.updatePlayback('Music', update));
 
 describe('offer', () => {
   async function renderOffer() {
     const app = await renderLauncher();
-    await app.perform(() => app.phone.media.startPlayback('Radio'));
+    await app.runAction(() => app.phone.media.startPlayback('Radio'));
     return app;
   }
 
@@ -44,7 +44,7 @@ describe('offer', () => {
     const app = await renderOffer();
 
     await leaveOffer(app);
-    await app.perform(() => void app.flushPersistedState());
+    await app.runAction(() => void app.flushPersistedState());
     await app.restartProcess();
 
     expect(getTexts(/is playing|Slow Morning/)).toEqual([]);
@@ -53,7 +53,7 @@ describe('offer', () => {
 
 describe('player', () => {
   test('Pause keeps the player, so that Play can resume', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
 
     await app.pressButton('Pause');
     expect(app.phone.media.findSession('Music')?.playbackState).toBe('paused');
@@ -63,7 +63,7 @@ describe('player', () => {
   });
 
   test('a pause from elsewhere removes the player, also after an earlier Pause here', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
     await app.pressButton('Pause');
     await app.pressButton('Play');
 
@@ -73,7 +73,7 @@ describe('player', () => {
   });
 
   test('Next track shows the title and artist until the first line', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
 
     await app.pressButton('Next track');
 
@@ -81,7 +81,7 @@ describe('player', () => {
   });
 
   test('a command that fails says so', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
     app.phone.faults.failNextCall('mediaSessions.sendCommand');
 
     await app.pressButton('Next track');
@@ -104,7 +104,7 @@ describe('player', () => {
 
 describe('lyric line', () => {
   test('changes at the time of the next line', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
 
     await app.advanceTime(MS_TO_SECOND_LINE - 1);
     expect(getLine()).toBe(FIRST_LINE);
@@ -114,7 +114,7 @@ describe('lyric line', () => {
   });
 
   test('follows a seek in either direction', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
 
     await updatePlayback(app, { positionMs: 120_000 });
     expect(getLine()).toBe('Last line of the song');
@@ -124,7 +124,7 @@ describe('lyric line', () => {
   });
 
   test('follows the playback speed', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
 
     await updatePlayback(app, { playbackSpeed: 2 });
     await app.advanceTime(MS_TO_SECOND_LINE / 2);
@@ -133,7 +133,7 @@ describe('lyric line', () => {
   });
 
   test('stays during a pause, and continues from there', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
 
     await app.pressButton('Pause');
     await app.advanceTime(30_000);
@@ -145,17 +145,17 @@ describe('lyric line', () => {
   });
 
   test('is current on return from another app', async () => {
-    const app = await renderPlaying();
-    await app.perform(() => app.phone.screenLock.setLocked(true));
+    const app = await renderWithPlayback();
+    await app.runAction(() => app.phone.screenLock.setLocked(true));
     await app.advanceTime(MS_TO_SECOND_LINE);
 
-    await app.perform(() => app.phone.screenLock.setLocked(false));
+    await app.runAction(() => app.phone.screenLock.setLocked(false));
 
     expect(getLine()).toBe(SECOND_LINE);
   });
 
   test('is highlighted in the lyrics sheet, which follows the song', async () => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
     await app.pressButton(new RegExp(FIRST_LINE));
 
     await app.advanceTime(MS_TO_SECOND_LINE);
@@ -170,16 +170,16 @@ describe('lyric line', () => {
     [
       0,
       'in the background',
-      (app: RenderedLauncher) => app.perform(() => app.phone.screenLock.setLocked(true)),
+      (app: RenderedLauncher) => app.runAction(() => app.phone.screenLock.setLocked(true)),
     ],
   ])('uses %i timer(s) %s', async (timerCount, _case, enterState) => {
-    const app = await renderPlaying();
+    const app = await renderWithPlayback();
     await enterState(app);
     // Animations and storage writes end within this time.
     await app.advanceTime(5000);
     const countWithLyrics = jest.getTimerCount();
 
-    await app.perform(() => app.dispatch(settingsChanged({ lyricsServerUrl: '' })));
+    await app.runAction(() => app.dispatch(settingsChanged({ lyricsServerUrl: '' })));
     await app.advanceTime(5000);
 
     expect(countWithLyrics - jest.getTimerCount()).toBe(timerCount);

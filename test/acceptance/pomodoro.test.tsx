@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../src/constants/time';
 import type { RenderedLauncher } from '../renderLauncher';
+import { queryButton } from './support/elements';
 import { fillInput } from './support/forms';
-import { queryButton } from './support/home';
 import {
   listPendingAlertMinutes,
   renderDeskClock,
@@ -31,7 +31,7 @@ describe('the desk clock', () => {
     const app = await renderDeskClock();
     await app.advanceTime(20 * SECOND_MS);
     await app.pressButton('Start timer');
-    await app.perform(() => app.phone.clock.skipTime(25 * MINUTE_MS - SECOND_MS));
+    await app.runAction(() => app.phone.clock.skipTime(25 * MINUTE_MS - SECOND_MS));
 
     await app.advanceTime(SECOND_MS);
 
@@ -66,7 +66,7 @@ describe('a process death', () => {
     await skipMinutes(app, 15);
     expect(screen.getByText('10:00')).toBeOnTheScreen();
 
-    await app.perform(() => app.phone.forceStop());
+    await app.runAction(() => app.phone.forceStop());
     await app.advanceTime(2 * MINUTE_MS);
     await app.restartProcess();
 
@@ -76,7 +76,7 @@ describe('a process death', () => {
   test('that spans several phases resumes in the phase that is due', async () => {
     const app = await renderRunningTimer();
 
-    await app.perform(() => app.phone.killProcess());
+    await app.runAction(() => app.phone.killProcess());
     await app.advanceTime(67 * MINUTE_MS);
     await app.restartProcess();
 
@@ -89,7 +89,7 @@ describe('a process death', () => {
     await skipMinutes(app, 27);
     await app.pressButton('Pause timer');
 
-    await app.perform(() => app.phone.reboot());
+    await app.runAction(() => app.phone.reboot());
     await skipMinutes(app, 600);
     await app.restartProcess();
     await app.openRoute({ name: 'pomodoro' });
@@ -113,7 +113,9 @@ describe('a focus phase', () => {
 
   test('hides the chip until the break', async () => {
     const app = await renderRunningTimer();
-    await app.perform(() => app.phone.notifications.postNotification('Mail', { title: 'Invoice' }));
+    await app.runAction(() =>
+      app.phone.notifications.postNotification('Mail', { title: 'Invoice' }),
+    );
     await app.pressHome();
     expect(queryButton('1 notification')).toBeNull();
 
@@ -133,7 +135,7 @@ describe('a focus phase', () => {
 
   test('runs no JavaScript timer in the background', async () => {
     const app = await renderRunningTimer();
-    await app.perform(() => app.phone.apps.switchToApp('Notes'));
+    await app.runAction(() => app.phone.apps.switchToApp('Notes'));
     await app.advanceTime(5 * SECOND_MS);
     const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 

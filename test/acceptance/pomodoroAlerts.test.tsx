@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { INEXACT_ALARM_DELAY_MS } from '../../dev/phone/timerAlerts.fake';
 import { MINUTE_MS } from '../../src/constants/time';
-import { queryButton } from './support/home';
+import { queryButton } from './support/elements';
 import {
   listFiredAlertMinutes,
   listPendingAlertMinutes,
@@ -18,7 +18,7 @@ describe('phase-end alerts', () => {
   test('are on time with the screen off, and stop after the long break', async () => {
     const app = await renderRunningTimer();
 
-    await app.perform(() => app.phone.screenLock.setLocked(true));
+    await app.runAction(() => app.phone.screenLock.setLocked(true));
     await app.advanceTime(600 * MINUTE_MS);
 
     expect(listFiredAlertMinutes(app)).toEqual(PHASE_END_MINUTES);
@@ -52,7 +52,7 @@ describe('phase-end alerts', () => {
 
   test.each(['forceStop', 'reboot'] as const)('are scheduled again after %s', async (event) => {
     const app = await renderRunningTimer();
-    await app.perform(() => app.phone[event]());
+    await app.runAction(() => app.phone[event]());
     await skipMinutes(app, 40);
 
     await app.restartProcess();
@@ -95,7 +95,7 @@ describe('phase-end alerts', () => {
     const app = await renderRunningTimer();
     const resumeCalls = app.phone.faults.suspendCalls('timerAlerts.clearSchedule');
     await app.pressButton('Pause timer');
-    await app.perform(() => app.phone.killProcess());
+    await app.runAction(() => app.phone.killProcess());
     resumeCalls();
 
     await app.restartProcess();

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { saveShortcut } from '../../src/features/shortcuts/shortcutsThunks';
 import { renderLauncher } from '../renderLauncher';
-import { launchByKeypad, pinToSlot, queryButton, searchFor } from './support/home';
+import { queryButton } from './support/elements';
+import { launchByKeypad, pinToSlot, searchByDigits } from './support/home';
 
 const MAIL_AND_MAPS = [{ name: 'Mail' }, { name: 'Maps' }];
 
@@ -12,7 +13,7 @@ async function renderWithSettings(
   apps = MAIL_AND_MAPS,
 ) {
   const app = await renderLauncher({ apps });
-  await app.perform(() => app.dispatch(settingsChanged(settings)));
+  await app.runAction(() => app.dispatch(settingsChanged(settings)));
   return app;
 }
 
@@ -21,21 +22,21 @@ describe('learning', () => {
     const app = await renderLauncher({ apps: MAIL_AND_MAPS });
     await launchByKeypad(app, 'Maps');
 
-    await app.perform(() => app.dispatch(settingsChanged({ learning: false })));
+    await app.runAction(() => app.dispatch(settingsChanged({ learning: false })));
 
-    expect(await searchFor(app, '6')).toEqual(['Mail', 'Maps']);
+    expect(await searchByDigits(app, '6')).toEqual(['Mail', 'Maps']);
   });
 
   test('with learning off, launches are not counted and stored counts stay', async () => {
     const app = await renderLauncher({ apps: MAIL_AND_MAPS });
     await launchByKeypad(app, 'Maps');
-    await app.perform(() => app.dispatch(settingsChanged({ learning: false })));
+    await app.runAction(() => app.dispatch(settingsChanged({ learning: false })));
     await launchByKeypad(app, 'Mail');
     await launchByKeypad(app, 'Mail');
 
-    await app.perform(() => app.dispatch(settingsChanged({ learning: true })));
+    await app.runAction(() => app.dispatch(settingsChanged({ learning: true })));
 
-    expect(await searchFor(app, '6')).toEqual(['Maps', 'Mail']);
+    expect(await searchByDigits(app, '6')).toEqual(['Maps', 'Mail']);
   });
 
   test('a pinned match comes before a more used one', async () => {
@@ -44,7 +45,7 @@ describe('learning', () => {
 
     await pinToSlot(app, 'Maps', 3);
 
-    expect(await searchFor(app, '6')).toEqual(['Maps', 'Mail']);
+    expect(await searchByDigits(app, '6')).toEqual(['Maps', 'Mail']);
   });
 });
 
@@ -100,7 +101,7 @@ describe('Quick Open', () => {
     const app = await renderWithSettings({ quickOpen: true });
     await app.pressDigits('627');
 
-    await app.perform(() => fireEvent(screen.getByTestId('home-content'), 'touchStart'));
+    await app.runAction(() => fireEvent(screen.getByTestId('home-content'), 'touchStart'));
     await app.advanceTime(1000);
     await app.longPressButton('Maps');
 
@@ -110,7 +111,7 @@ describe('Quick Open', () => {
 
   test('never places a call', async () => {
     const app = await renderWithSettings({ quickOpen: true });
-    await app.perform(() =>
+    await app.runAction(() =>
       app.dispatch(saveShortcut(null, { type: 'call', label: 'Dentist', target: '112233' })),
     );
 

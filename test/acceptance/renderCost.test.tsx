@@ -3,11 +3,10 @@ import { Profiler } from 'react';
 
 import { DISPLAY_SIZES, getSafeAreaMetrics } from '../../dev/phone/display';
 import { App } from '../../src/App';
+import { MINUTE_MS } from '../../src/constants/time';
 import { selectSearchIndex } from '../../src/features/search/searchSelectors';
 import { renderLauncher } from '../renderLauncher';
 import { launchByKeypad } from './support/home';
-
-const MINUTE_MS = 60_000;
 
 async function renderWithProfiler() {
   const app = await renderLauncher();
@@ -24,7 +23,7 @@ async function renderWithProfiler() {
 }
 
 /** A host element gets a new props object whenever its component renders. */
-function getPropsOf(text: string): unknown {
+function getTextProps(text: string): unknown {
   return screen
     .getAllByText(text, { includeHiddenElements: true })
     .map(({ props }) => props.style as unknown)[0];
@@ -44,11 +43,11 @@ test.each([
   ['the large clock', 'Sunday 10 January'],
 ])('the first key press does not render %s again', async (_part, text) => {
   const { pressDigits } = await renderLauncher();
-  const props = getPropsOf(text);
+  const props = getTextProps(text);
 
   await pressDigits('2');
 
-  expect(getPropsOf(text)).toBe(props);
+  expect(getTextProps(text)).toBe(props);
 });
 
 test.each([
@@ -57,11 +56,11 @@ test.each([
 ])('a further key press does not render %s again', async (_part, text) => {
   const { pressDigits } = await renderLauncher();
   await pressDigits('2');
-  const props = getPropsOf(text);
+  const props = getTextProps(text);
 
   await pressDigits('25');
 
-  expect(getPropsOf(text)).toBe(props);
+  expect(getTextProps(text)).toBe(props);
 });
 
 test('a launch does not encode the labels again', async () => {

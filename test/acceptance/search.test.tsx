@@ -28,11 +28,11 @@ test('acceptance check 2: Maps ranks above Mail after 10 launches, also in the n
 });
 
 test('acceptance check 3: Quick Open opens the only match of 7-4-6 within 0.5 s', async () => {
-  const { phone, perform, dispatch, pressDigits, advanceTime } = await renderLauncher({
+  const { phone, runAction, dispatch, pressDigits, advanceTime } = await renderLauncher({
     // "Phone" starts with 7-4-6 too.
     preparePhone: (phone) => phone.apps.setAppEnabled('Phone', false),
   });
-  await perform(() => dispatch(settingsChanged({ quickOpen: true })));
+  await runAction(() => dispatch(settingsChanged({ quickOpen: true })));
 
   await pressDigits('746');
   expect(phone.window.getOpenedApp()).toBeNull();

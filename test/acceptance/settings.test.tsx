@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
 import { PERSISTED_STATE_KEY } from '../../src/store/createPersistence';
+import { queryButton } from './support/elements';
 import { pressControl } from './support/forms';
-import { launchByKeypad, queryButton, searchFor } from './support/home';
+import { launchByKeypad, searchByDigits } from './support/home';
 import { openSettings, renderSettings } from './support/settings';
 
 const getSwitch = (name: RegExp) => screen.getByRole('switch', { name });
@@ -12,7 +13,7 @@ async function renderAfterLaunchingMaps() {
   const app = await renderSettings();
   await app.pressHome();
   await launchByKeypad(app, 'Maps');
-  expect(await searchFor(app, '6')).toEqual(['Maps', 'Mail']);
+  expect(await searchByDigits(app, '6')).toEqual(['Maps', 'Mail']);
   await openSettings(app);
   return app;
 }
@@ -34,7 +35,7 @@ test('switching Learning off orders results alphabetically', async () => {
 
   await pressControl(app, 'switch', /Learning/);
 
-  expect(await searchFor(app, '6')).toEqual(['Mail', 'Maps']);
+  expect(await searchByDigits(app, '6')).toEqual(['Mail', 'Maps']);
 });
 
 test('Reset usage stats asks, then forgets the launches for good', async () => {
@@ -45,7 +46,7 @@ test('Reset usage stats asks, then forgets the launches for good', async () => {
   expect(screen.getByText('Usage stats reset')).toBeOnTheScreen();
   await app.restartProcess();
 
-  expect(await searchFor(app, '6')).toEqual(['Mail', 'Maps']);
+  expect(await searchByDigits(app, '6')).toEqual(['Mail', 'Maps']);
 });
 
 test('each row opens its screen, and Back returns', async () => {
@@ -68,7 +69,7 @@ test('each row opens its screen, and Back returns', async () => {
 test("a permission that is revoked in Android's settings shows as off, and its row fixes it", async () => {
   const app = await renderSettings();
   const { window, permissions } = app.phone;
-  await app.perform(() =>
+  await app.runAction(() =>
     window.runInBackground(() => permissions.setGranted('accessibility', false)),
   );
 

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { ShortcutFields } from '../../src/features/shortcuts/shortcut';
 import type { RenderedLauncher, RenderLauncherOptions } from '../renderLauncher';
+import { queryButton } from './support/elements';
 import { fillInput, pressControl } from './support/forms';
-import { queryButton, searchFor } from './support/home';
+import { searchByDigits } from './support/home';
 import { CHAT_SHORTCUT, renderWithShortcuts, WEB_SHORTCUT } from './support/shortcuts';
 
 const EMPTY_HINT = 'Call, chat or open a site from the keypad.';
@@ -40,7 +41,7 @@ test('acceptance check 4: the web target "example" shows an error and is not sav
 
   expect(screen.getByText('Start the address with https:// or http://')).toBeOnTheScreen();
   expect(screen.getByLabelText('Web address')).toHaveDisplayValue('example');
-  expect(await searchFor(app, '732')).toEqual([]);
+  expect(await searchByDigits(app, '732')).toEqual([]);
 });
 
 test('saving returns to the list, which shows the label, target and code', async () => {
@@ -171,7 +172,7 @@ test('an edit starts from the saved values and replaces the shortcut', async () 
   await submitForm(app, { Label: 'Night shift' });
   await app.restartProcess();
 
-  expect(await searchFor(app, '6')).toEqual(['Night shift, Chat']);
+  expect(await searchByDigits(app, '6')).toEqual(['Night shift, Chat']);
 });
 
 test('deleting asks for confirmation', async () => {

@@ -5,7 +5,8 @@ import { getT9Code } from '../../src/features/search/t9';
 import type { ShortcutFields } from '../../src/features/shortcuts/shortcut';
 import { saveShortcut } from '../../src/features/shortcuts/shortcutsThunks';
 import type { RenderedLauncher } from '../renderLauncher';
-import { openItemActions, pinToSlot, queryButton, searchFor } from './support/home';
+import { queryButton } from './support/elements';
+import { openItemActions, pinToSlot, searchByDigits } from './support/home';
 import {
   CALL_SHORTCUT,
   CHAT_SHORTCUT,
@@ -49,7 +50,7 @@ test.each([
   [WEB_SHORTCUT, 'Browser', 'No app can open this link'],
 ])('%j shows a message once %s is gone', async (shortcut, appName, message) => {
   const app = await renderWithShortcuts([shortcut]);
-  await app.perform(() => app.phone.apps.removeApp(appName));
+  await app.runAction(() => app.phone.apps.removeApp(appName));
 
   await launchShortcut(app, shortcut);
 
@@ -58,11 +59,11 @@ test.each([
 
 test('a launched shortcut ranks above an unused app', async () => {
   const app = await renderWithShortcuts([WEB_SHORTCUT]);
-  expect(await searchFor(app, '7')).toEqual(['Phone', 'Recipes, Web']);
+  expect(await searchByDigits(app, '7')).toEqual(['Phone', 'Recipes, Web']);
 
   await launchShortcut(app, WEB_SHORTCUT);
 
-  expect(await searchFor(app, '7')).toEqual(['Recipes, Web', 'Phone']);
+  expect(await searchByDigits(app, '7')).toEqual(['Recipes, Web', 'Phone']);
 });
 
 test('Item Actions offers pin, edit and delete, and none of the app actions', async () => {
@@ -102,20 +103,20 @@ describe('with a hidden app', () => {
   test('a chat shortcut returns when a visible handler is installed', async () => {
     const app = await renderWithShortcuts([CHAT_SHORTCUT]);
     await arrangeHiddenApp(app, 'Chat');
-    expect(await searchFor(app, '633')).toEqual([]);
+    expect(await searchByDigits(app, '633')).toEqual([]);
 
-    await app.perform(() => app.phone.apps.installApp(SECOND_CHAT_APP));
+    await app.runAction(() => app.phone.apps.installApp(SECOND_CHAT_APP));
 
-    expect(await searchFor(app, '633')).toEqual(['Office, Chat']);
+    expect(await searchByDigits(app, '633')).toEqual(['Office, Chat']);
   });
 
   test('a chat shortcut stays unlisted while the hidden app is disabled', async () => {
     const app = await renderWithShortcuts([CHAT_SHORTCUT]);
     await arrangeHiddenApp(app, 'Chat');
 
-    await app.perform(() => app.phone.apps.setAppEnabled('Chat', false));
+    await app.runAction(() => app.phone.apps.setAppEnabled('Chat', false));
 
-    expect(await searchFor(app, '633')).toEqual([]);
+    expect(await searchByDigits(app, '633')).toEqual([]);
   });
 
   test('a chat shortcut is not listed before its handlers are known', async () => {
@@ -125,14 +126,14 @@ describe('with a hidden app', () => {
 
     await app.restartProcess();
 
-    expect(await searchFor(app, '633')).toEqual([]);
+    expect(await searchByDigits(app, '633')).toEqual([]);
   });
 
   test('a chat link that only the hidden app opens cannot be saved', async () => {
     const app = await renderWithShortcuts([]);
     await arrangeHiddenApp(app, 'Chat');
 
-    await app.perform(async () =>
+    await app.runAction(async () =>
       expect(await app.dispatch(saveShortcut(null, CHAT_SHORTCUT))).toBe('noHandler'),
     );
   });
@@ -144,7 +145,7 @@ describe('with a hidden app', () => {
 
     await arrangeHiddenApp(app, 'Phone');
 
-    expect(await searchFor(app, '6')).toEqual(['Night shift, Chat']);
+    expect(await searchByDigits(app, '6')).toEqual(['Night shift, Chat']);
   });
 
   test('a web address that the hidden app claims opens in the browser', async () => {

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { renderLauncher, type RenderLauncherOptions } from '../renderLauncher';
+import { fireAccessibilityAction, getTexts } from './support/elements';
 import { fillInput, pressControl } from './support/forms';
-import { getTexts, performAction, postNotifications } from './support/glance';
+import { postNotifications } from './support/notifications';
 
 const INPUT_LABEL = 'Add a to-do';
 
@@ -80,7 +81,7 @@ describe('adding', () => {
     await fillInput(app, INPUT_LABEL, 'Call');
 
     app.phone.disk.setFull(true);
-    await app.perform(resumeCalls);
+    await app.runAction(resumeCalls);
 
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('Buy tea Call');
@@ -99,7 +100,7 @@ describe('adding', () => {
     const { app } = await renderGlance();
     await postNotifications(app, 'Mail', { title: 'Tickets' });
 
-    await app.perform(() => app.phone.window.setKeyboardHeight(300));
+    await app.runAction(() => app.phone.window.setKeyboardHeight(300));
 
     expect(screen.queryByText('Tickets')).toBeNull();
   });
@@ -156,7 +157,7 @@ describe('changing', () => {
     const { app, addTodo } = await renderGlance();
     await addTodo('Buy tea');
     await addTodo('Buy eggs');
-    await performAction(app, getRow('Buy tea'), 'delete');
+    await fireAccessibilityAction(app, getRow('Buy tea'), 'delete');
     expect(getTodoTexts()).toEqual(['Buy eggs']);
 
     await app.pressButton('Undo');
@@ -186,7 +187,7 @@ describe('dates', () => {
     await addTodo('Buy tea');
     await addTodo('Buy eggs', '2027-01-13');
 
-    await app.perform(() => app.phone.clock.setTimeFormat({ timeZone: 'America/Los_Angeles' }));
+    await app.runAction(() => app.phone.clock.setTimeFormat({ timeZone: 'America/Los_Angeles' }));
 
     expect(getTexts(/^Buy |Tomorrow|Jan/)).toEqual(['Buy tea', 'Tomorrow', 'Buy eggs', '13 Jan']);
   });
@@ -197,7 +198,7 @@ describe('dates', () => {
     await addTodo('Buy eggs');
     await toggleTodo('Buy eggs');
 
-    await app.perform(() => app.phone.clock.skipTime(31 * DAY_MS));
+    await app.runAction(() => app.phone.clock.skipTime(31 * DAY_MS));
     await addTodo('Buy stamps');
 
     const rows = await app.phone.database.runStatement('SELECT text FROM todos ORDER BY text');

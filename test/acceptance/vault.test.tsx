@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { WORK_PROFILE_ID } from '../../dev/phone/packageManager';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { renderLauncher } from '../renderLauncher';
+import { queryButton } from './support/elements';
 import { pressControl } from './support/forms';
-import { openItemActions, queryButton, searchFor } from './support/home';
+import { openItemActions, searchByDigits } from './support/home';
 import {
   isVaultOpen,
   listVisibleApps,
@@ -26,7 +27,7 @@ test('acceptance check 5: a hidden app leaves the results and is listed in the v
   await app.pressButton('Hide in vault');
   await submitOnKeypad(PASSKEY);
   await submitOnKeypad(PASSKEY);
-  expect(await searchFor(app, '342')).toEqual([]);
+  expect(await searchByDigits(app, '342')).toEqual([]);
 
   await submitOnKeypad('0000');
   await submitOnKeypad(PASSKEY);
@@ -58,8 +59,8 @@ describe('hiding', () => {
   test('lasts through an update, an icon change and a restart', async () => {
     const app = await renderWithHiddenApp();
 
-    await app.perform(() => app.phone.apps.updateApp('Diary', { label: 'Diary 2' }));
-    await app.perform(() => app.phone.apps.switchActivity('Diary'));
+    await app.runAction(() => app.phone.apps.updateApp('Diary', { label: 'Diary 2' }));
+    await app.runAction(() => app.phone.apps.switchActivity('Diary'));
     await app.restartProcess();
 
     expect(await listVisibleApps(app)).toEqual(['Dating', 'Files']);
@@ -67,10 +68,10 @@ describe('hiding', () => {
 
   test('lasts while the SD card is unmounted at start', async () => {
     const app = await renderWithHiddenApp({ apps: [{ name: 'Diary', isOnSdCard: true }] });
-    await app.perform(() => app.phone.apps.setSdCardMounted(false));
+    await app.runAction(() => app.phone.apps.setSdCardMounted(false));
     await app.restartProcess();
 
-    await app.perform(() => app.phone.apps.setSdCardMounted(true));
+    await app.runAction(() => app.phone.apps.setSdCardMounted(true));
 
     expect(await listVisibleApps(app)).toEqual([]);
   });
@@ -78,8 +79,8 @@ describe('hiding', () => {
   test('ends when the app is uninstalled', async () => {
     const app = await renderWithHiddenApp();
 
-    await app.perform(() => app.phone.apps.removeApp('Diary'));
-    await app.perform(() => app.phone.apps.installApp({ name: 'Diary' }));
+    await app.runAction(() => app.phone.apps.removeApp('Diary'));
+    await app.runAction(() => app.phone.apps.installApp({ name: 'Diary' }));
 
     expect(await listVisibleApps(app)).toContain('Diary');
   });
@@ -147,7 +148,7 @@ describe('inside the vault', () => {
     const app = await renderOpenVault();
     await app.pressButton('Hide apps');
 
-    await app.perform(() => app.phone.window.runInBackground(() => {}));
+    await app.runAction(() => app.phone.window.runInBackground(() => {}));
 
     expect(screen.queryByText('Diary', { includeHiddenElements: true })).toBeNull();
   });
@@ -156,7 +157,7 @@ describe('inside the vault', () => {
 describe('FLAG_SECURE', () => {
   test('is set from the passkey screen until the vault is left, with no gap', async () => {
     const app = await renderWithHiddenApp();
-    await app.perform(() =>
+    await app.runAction(() =>
       app.dispatch(updateAppPreferences(app.getAppEntry('Diary').id, { launchDelaySec: 5 })),
     );
     const flagValues = [app.phone.window.getFlags().isSecure];
@@ -180,7 +181,7 @@ describe('FLAG_SECURE', () => {
     const app = await renderWithHiddenApp();
     await openVault(app);
 
-    await app.perform(() => app.phone.apps.switchToApp('Files'));
+    await app.runAction(() => app.phone.apps.switchToApp('Files'));
     expect(app.phone.window.getFlags().isSecure).toBe(true);
 
     await app.pressHome();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { queryButton } from './support/elements';
 import { pressControl } from './support/forms';
-import { queryButton } from './support/home';
 import {
   enterPasskey,
   failAttempts,

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { INCORRECT_PASSKEY } from '../../dev/scenarios/samplePasskey';
+import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import {
   enterPasskey,
   failAttempts,
-  INCORRECT_PASSKEY,
   isVaultOpen,
   openPasskeyScreen,
   PASSKEY,
   renderWithHiddenApp,
 } from './support/vault';
-
-const DAY_MS = 86_400_000;
 
 async function renderAfterFailures(attemptCount: number) {
   const app = await renderWithHiddenApp();
@@ -35,7 +34,7 @@ test('acceptance check 6: five wrong passkeys block entry for 60 s, with a count
 
 test('a further failure doubles the lockout', async () => {
   const app = await renderAfterFailures(5);
-  await app.advanceTime(60_000);
+  await app.advanceTime(MINUTE_MS);
 
   await failAttempts(app, 1);
 
@@ -76,7 +75,7 @@ test('the lockout continues across a restart', async () => {
 test('after a reboot, the lockout counts from the boot', async () => {
   const app = await renderAfterFailures(5);
 
-  await app.perform(app.phone.reboot);
+  await app.runAction(app.phone.reboot);
   await app.restartProcess();
   await openPasskeyScreen(app);
 
@@ -87,7 +86,7 @@ test('after a reboot, the lockout counts from the boot', async () => {
 test.each([DAY_MS, -DAY_MS])('a clock change of %i ms leaves the lockout', async (deltaMs) => {
   const app = await renderAfterFailures(5);
 
-  await app.perform(() => app.phone.clock.shiftWallClock(deltaMs));
+  await app.runAction(() => app.phone.clock.shiftWallClock(deltaMs));
   await app.restartProcess();
   await openPasskeyScreen(app);
 
@@ -97,9 +96,9 @@ test.each([DAY_MS, -DAY_MS])('a clock change of %i ms leaves the lockout', async
 test('the lockout runs out while the phone sleeps', async () => {
   const app = await renderAfterFailures(5);
 
-  await app.perform(() => app.phone.screenLock.setLocked(true));
-  await app.perform(() => app.phone.clock.skipTime(60_000));
-  await app.perform(() => app.phone.screenLock.setLocked(false));
+  await app.runAction(() => app.phone.screenLock.setLocked(true));
+  await app.runAction(() => app.phone.clock.skipTime(MINUTE_MS));
+  await app.runAction(() => app.phone.screenLock.setLocked(false));
 
   expect(screen.getByText('Enter your passkey')).toBeOnTheScreen();
 });
@@ -111,7 +110,7 @@ test('a failure is shown only once it is stored', async () => {
   await failAttempts(app, 1);
   expect(screen.queryByText(/Wrong passkey/)).toBeNull();
 
-  await app.perform(resumeWriting);
+  await app.runAction(resumeWriting);
   expect(screen.getByText(/Wrong passkey/)).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { ReactTestRendererNode } from 'react-test-renderer';
 
 import type { AppDefinition } from '../../dev/phone/packageManager';
-import { getItemId, placeWidget } from '../../dev/scenarios/baseStates';
+import { addSampleWidget, getItemId } from '../../dev/scenarios/baseStates';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { createFolder } from '../../src/features/folders/foldersThunks';
 import { pinItem } from '../../src/features/library/libraryChanges';
@@ -13,7 +13,7 @@ import { saveShortcut } from '../../src/features/shortcuts/shortcutsThunks';
 import { addTodo } from '../../src/features/todos/todosThunks';
 import { setPasskey } from '../../src/features/vault/passkeyThunks';
 import { renderLauncher, type RenderedLauncher } from '../renderLauncher';
-import { performAndFlush } from './support/glance';
+import { runAndFlushNotifications } from './support/notifications';
 import { arrangeHiddenApp, openVault, PASSKEY, renderWithHiddenApp } from './support/vault';
 
 const OTHER_APPS: AppDefinition[] = [
@@ -100,7 +100,7 @@ async function setUpOtherApps(app: RenderedLauncher): Promise<void> {
   );
   await dispatch(addTodo({ text: 'Water the plants', dueDate: '2027-01-10' }));
   await dispatch(setPasskey(PASSKEY));
-  await placeWidget(app, 'Next event');
+  await addSampleWidget(app, 'Next event');
   phone.notifications.postNotification('Calendar', { title: 'Design review' });
   playMusic(app, 'Music', 'Slow Morning');
 }
@@ -113,8 +113,8 @@ async function setUpHiddenApp(app: RenderedLauncher): Promise<void> {
   await dispatch(pinItem(appId, 1));
   await dispatch(saveShortcut(null, { type: 'chat', label: 'Adviser', target: 'tg://adviser' }));
   await dispatch(pinItem(getItemId(app, 'Adviser'), 2));
-  await placeWidget(app, 'Balance', 0);
-  await placeWidget(app, 'Balance');
+  await addSampleWidget(app, 'Balance', 0);
+  await addSampleWidget(app, 'Balance');
   phone.notifications.postNotification('Bank', { title: 'Payment received' });
   playMusic(app, 'Bank', 'Market report');
 }
@@ -148,8 +148,8 @@ async function visitEveryRoute(app: RenderedLauncher): Promise<Record<string, st
 
 async function renderWithAppToHide() {
   const app = await renderLauncher({ apps: [...OTHER_APPS, HIDDEN_APP] });
-  await performAndFlush(app, () => setUpOtherApps(app));
-  await performAndFlush(app, () => setUpHiddenApp(app));
+  await runAndFlushNotifications(app, () => setUpOtherApps(app));
+  await runAndFlushNotifications(app, () => setUpHiddenApp(app));
   return app;
 }
 
@@ -160,13 +160,13 @@ test(
   'with an app hidden, every screen and sheet is as on a phone that never had the app',
   async () => {
     const referenceApp = await renderLauncher({ apps: OTHER_APPS });
-    await performAndFlush(referenceApp, () => setUpOtherApps(referenceApp));
+    await runAndFlushNotifications(referenceApp, () => setUpOtherApps(referenceApp));
     const expectedContent = await visitEveryRoute(referenceApp);
-    await referenceApp.perform(referenceApp.phone.killProcess);
+    await referenceApp.runAction(referenceApp.phone.killProcess);
 
     const app = await renderWithAppToHide();
     await arrangeHiddenApp(app, 'Bank');
-    await performAndFlush(app, () =>
+    await runAndFlushNotifications(app, () =>
       app.phone.notifications.postNotification('Bank', { title: 'Card used' }),
     );
 
@@ -191,7 +191,7 @@ test('unhiding restores the alias, pins, notification, player, widget and shortc
 
 test('Quick Open does not launch a hidden app', async () => {
   const app = await renderWithHiddenApp();
-  await app.perform(() => app.dispatch(settingsChanged({ quickOpen: true })));
+  await app.runAction(() => app.dispatch(settingsChanged({ quickOpen: true })));
 
   await app.pressDigits('342');
   await app.advanceTime(1000);

@@ -14,7 +14,7 @@ import {
 } from './support/vault';
 
 function setPhoneLocked(app: RenderedLauncher, isLocked: boolean): Promise<void> {
-  return app.perform(() => app.phone.screenLock.setLocked(isLocked));
+  return app.runAction(() => app.phone.screenLock.setLocked(isLocked));
 }
 
 /** Submits `PASSKEY`, and runs `interrupt` while the hash is being computed. */
@@ -22,7 +22,7 @@ async function submitWithInterruption(app: RenderedLauncher, interrupt: () => Pr
   const resumeHashing = app.phone.faults.suspendCalls('security.derivePasskeyHash');
   await enterPasskey(app, PASSKEY);
   await interrupt();
-  await app.perform(resumeHashing);
+  await app.runAction(resumeHashing);
 }
 
 describe('the first visit', () => {
@@ -80,7 +80,9 @@ describe('the first visit', () => {
     const app = await renderFirstVisit();
     await enterPasskey(app, PASSKEY);
 
-    await submitWithInterruption(app, () => app.perform(() => app.phone.apps.switchToApp('Files')));
+    await submitWithInterruption(app, () =>
+      app.runAction(() => app.phone.apps.switchToApp('Files')),
+    );
     await app.pressBack();
 
     expect(screen.getByText('Enter your passkey')).toBeOnTheScreen();
@@ -127,7 +129,7 @@ describe('unlocking', () => {
 
   test.each<[string, (app: RenderedLauncher) => Promise<void>]>([
     ['Back is pressed', (app) => app.pressBack()],
-    ['another app opens', (app) => app.perform(() => app.phone.apps.switchToApp('Files'))],
+    ['another app opens', (app) => app.runAction(() => app.phone.apps.switchToApp('Files'))],
     ['the phone locks', (app) => setPhoneLocked(app, true)],
   ])('the vault stays closed if %s during the check', async (_name, interrupt) => {
     const app = await renderWithHiddenApp();
@@ -143,7 +145,7 @@ describe('unlocking', () => {
     await openPasskeyScreen(app);
     await app.pressDigits(PASSKEY);
 
-    await app.perform(() => app.phone.window.runInBackground(() => {}));
+    await app.runAction(() => app.phone.window.runInBackground(() => {}));
 
     expect(screen.getByLabelText('0 digits entered')).toBeOnTheScreen();
   });
@@ -154,7 +156,7 @@ describe('unlocking', () => {
     await openPasskeyScreen(app);
 
     await setPhoneLocked(app, true);
-    await app.perform(resumeReading);
+    await app.runAction(resumeReading);
     await setPhoneLocked(app, false);
 
     expect(screen.getByText('Enter your passkey')).toBeOnTheScreen();

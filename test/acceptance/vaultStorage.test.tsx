@@ -4,7 +4,7 @@ import type { SimulatedPhone } from '../../dev/phone/createSimulatedPhone';
 import { hidePackage, unhidePackage } from '../../src/features/vault/hiddenKeysThunks';
 import { resetVault } from '../../src/features/vault/resetVault';
 import type { RenderedLauncher } from '../renderLauncher';
-import { queryButton } from './support/home';
+import { queryButton } from './support/elements';
 import {
   isVaultOpen,
   listVisibleApps,
@@ -29,8 +29,8 @@ const deleteMirror: Fault = (phone) => {
     phone.keyValueStorage.setValue(key, value);
 };
 
-async function restartAfter(app: RenderedLauncher, ...faults: Fault[]): Promise<void> {
-  await app.perform(app.phone.killProcess);
+async function restartAfterFaults(app: RenderedLauncher, ...faults: Fault[]): Promise<void> {
+  await app.runAction(app.phone.killProcess);
   faults.forEach((injectFault) => injectFault(app.phone));
   await app.restartProcess();
 }
@@ -44,17 +44,17 @@ describe('one copy of the hidden set is lost', () => {
   ])('%s exposes nothing, and is repaired', async (_name, loseCopy, loseOtherCopy) => {
     const app = await renderWithHiddenApp();
 
-    await restartAfter(app, loseCopy);
+    await restartAfterFaults(app, loseCopy);
     expect(await listVisibleApps(app)).toEqual(VISIBLE_APPS);
 
-    await restartAfter(app, loseOtherCopy);
+    await restartAfterFaults(app, loseOtherCopy);
     expect(await listVisibleApps(app)).toEqual(VISIBLE_APPS);
   });
 
   test('a database that cannot be opened exposes nothing', async () => {
     const app = await renderWithHiddenApp();
 
-    await restartAfter(app, (phone) => phone.disk.setUnreadable('database', true));
+    await restartAfterFaults(app, (phone) => phone.disk.setUnreadable('database', true));
 
     expect(await listVisibleApps(app)).toEqual(VISIBLE_APPS);
   });
@@ -63,7 +63,7 @@ describe('one copy of the hidden set is lost', () => {
 describe('both copies are lost', () => {
   async function renderWithLostSet() {
     const app = await renderWithHiddenApp();
-    await restartAfter(app, deleteDatabase, deleteMirror);
+    await restartAfterFaults(app, deleteDatabase, deleteMirror);
     return app;
   }
 
@@ -78,10 +78,10 @@ describe('both copies are lost', () => {
   test('no app is listed after a start behind the lock screen', async () => {
     const app = await renderWithHiddenApp();
 
-    await restartAfter(app, deleteDatabase, deleteMirror, (phone) =>
+    await restartAfterFaults(app, deleteDatabase, deleteMirror, (phone) =>
       phone.screenLock.setLocked(true),
     );
-    await app.perform(() => app.phone.screenLock.setLocked(false));
+    await app.runAction(() => app.phone.screenLock.setLocked(false));
 
     expect(await listVisibleApps(app)).toEqual([]);
   });
@@ -117,7 +117,7 @@ describe('both copies are lost', () => {
   test('a copy that is readable again at the unlock keeps its apps hidden', async () => {
     const app = await renderWithHiddenApp();
     const mirror = app.phone.keyValueStorage.getValues().hiddenPackages ?? '';
-    await restartAfter(app, deleteDatabase, corruptMirror);
+    await restartAfterFaults(app, deleteDatabase, corruptMirror);
     app.phone.keyValueStorage.setValue('hiddenPackages', mirror);
 
     await openVault(app);
@@ -151,7 +151,7 @@ describe('an interrupted write', () => {
 
   /** The operation's promise is not awaited, since it never settles after a kill. */
   function runOperation(app: RenderedLauncher, name: OperationName): Promise<void> {
-    return app.perform(() => void OPERATIONS[name](app));
+    return app.runAction(() => void OPERATIONS[name](app));
   }
 
   async function expectStateAfterRestart(

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { WidgetPickerMode } from '../../dev/phone/widgetHost.fake';
 import type { RenderedLauncher } from '../renderLauncher';
-import { queryButton } from './support/home';
+import { queryButton } from './support/elements';
 import { listLiveWidgets, renderWidgetCenter } from './support/widgets';
 
 const queryFailureMessage = () => screen.queryByText("Couldn't add this widget");
@@ -115,12 +115,12 @@ test('a second tap on "Add widget" allocates no second id', async () => {
 describe('orphaned ids', () => {
   test('the next start releases the id of an interrupted addition, and keeps the placed ones', async () => {
     const app = await renderWidgetCenter([['Forecast']]);
-    const placedIds = app.phone.widgets.listAllocatedWidgetIds();
+    const allocatedIds = app.phone.widgets.listAllocatedWidgetIds();
     await pickWidget(app, 'Departures');
 
     await app.restartProcess();
 
-    expect(app.phone.widgets.listAllocatedWidgetIds()).toEqual(placedIds);
+    expect(app.phone.widgets.listAllocatedWidgetIds()).toEqual(allocatedIds);
   });
 
   test('no id is released when the database cannot be read', async () => {
@@ -139,7 +139,7 @@ describe('orphaned ids', () => {
     await app.openRoute({ name: 'widgetCenter' });
     await pickWidget(app, 'Departures');
 
-    await app.perform(resumeCalls);
+    await app.runAction(resumeCalls);
     await app.answerDialog('confirm');
 
     expect(listLiveWidgets()).toEqual(['Departures']);

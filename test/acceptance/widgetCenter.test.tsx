@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { RenderedLauncher } from '../renderLauncher';
+import { queryButton } from './support/elements';
 import { pressControl } from './support/forms';
-import { queryButton } from './support/home';
 import { arrangeHiddenApp } from './support/vault';
 import { listLiveWidgets, renderWidgetCenter } from './support/widgets';
 
@@ -88,7 +88,7 @@ describe('placeholders', () => {
   test('the widget of an uninstalled app is named and can be removed', async () => {
     const app = await renderWidgetCenter([['Forecast'], ['Next event']]);
 
-    await app.perform(() => app.phone.apps.removeApp('Weather'));
+    await app.runAction(() => app.phone.apps.removeApp('Weather'));
     expect(screen.getByText('Forecast')).toBeOnTheScreen();
     await app.pressButton('Remove');
 
@@ -98,10 +98,10 @@ describe('placeholders', () => {
 
   test('the widget of a disabled app returns when the app is enabled', async () => {
     const app = await renderWidgetCenter([['Forecast']]);
-    await app.perform(() => app.phone.apps.setAppEnabled('Weather', false));
+    await app.runAction(() => app.phone.apps.setAppEnabled('Weather', false));
     expect(screen.getByText('Its app is no longer available')).toBeOnTheScreen();
 
-    await app.perform(() => app.phone.apps.setAppEnabled('Weather', true));
+    await app.runAction(() => app.phone.apps.setAppEnabled('Weather', true));
 
     expect(listLiveWidgets()).toEqual(['Forecast']);
   });
@@ -138,7 +138,7 @@ test("a hidden app's widget is neither shown nor counted", async () => {
 
 describe('the host listens only while the Widget Center is visible', () => {
   test.each<[string, (app: RenderedLauncher) => Promise<void>]>([
-    ['another app', ({ perform, phone }) => perform(() => phone.apps.switchToApp('Notes'))],
+    ['another app', ({ runAction, phone }) => runAction(() => phone.apps.switchToApp('Notes'))],
     ['another screen', ({ openRoute }) => openRoute({ name: 'paywall' })],
   ])('it pauses while %s covers it', async (_cover, coverWidgetCenter) => {
     const app = await renderWidgetCenter([['Forecast']]);

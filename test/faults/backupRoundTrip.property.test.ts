@@ -119,13 +119,13 @@ function readObservableSetup({ getState }: HeadlessLauncher) {
 
 async function exportAndRestore(app: HeadlessLauncher): Promise<void> {
   app.phone.dialogs.queueAnswer('saveDocument', 'confirm');
-  await app.perform(() => app.dispatch(exportBackup()));
+  await app.runAction(() => app.dispatch(exportBackup()));
   const text = app.phone.documents.listDocuments()[0]?.text ?? '';
 
   app.phone.clearAppData();
   await app.restartProcess();
-  await app.perform(() => openBackupText(app, text));
-  expect(await app.perform(() => app.dispatch(applyBackup()))).toBe(true);
+  await app.runAction(() => openBackupText(app, text));
+  expect(await app.runAction(() => app.dispatch(applyBackup()))).toBe(true);
   await app.restartProcess();
 }
 
@@ -133,7 +133,7 @@ test('any setup is the same after an export, clearing app data and a restore', a
   await fc.assert(
     fc.asyncProperty(setupArbitrary, async (setup) => {
       const app = await startHeadlessLauncher({ apps: APPS });
-      await app.perform(() => applySetup(app, setup));
+      await app.runAction(() => applySetup(app, setup));
       const expectedSetup = readObservableSetup(app);
 
       await exportAndRestore(app);
@@ -146,7 +146,7 @@ test('any setup is the same after an export, clearing app data and a restore', a
 
 test('references to a deleted folder do not make the export invalid', async () => {
   const app = await startHeadlessLauncher({ apps: APPS });
-  await app.perform(async () => {
+  await app.runAction(async () => {
     await app.dispatch(pinItem('deleted-folder', 0));
     const preferences = { alias: 'Atlas', folderId: 'deleted-folder' };
     await app.dispatch(updateAppPreferences(app.getAppEntry('Maps').id, preferences));

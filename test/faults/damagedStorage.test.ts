@@ -1,29 +1,26 @@
-import { setUpLivedIn } from '../../dev/scenarios/baseStates';
-import { SAMPLE_PASSKEY } from '../../dev/scenarios/samplePasskey';
+import { hideApps } from '../../dev/scenarios/baseStates';
+import { setUpSampleData } from '../../dev/scenarios/sampleData';
 import { createFolder } from '../../src/features/folders/foldersThunks';
 import { launchApp } from '../../src/features/library/launchThunks';
 import { selectIsOnboarding } from '../../src/features/onboarding/onboardingSlice';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { selectStorageIssues, type StorageIssue } from '../../src/features/storage/storageSlice';
-import { hidePackage } from '../../src/features/vault/hiddenKeysThunks';
-import { setPasskey } from '../../src/features/vault/passkeyThunks';
 import { DAMAGED_STATE_KEY, PERSISTED_STATE_KEY } from '../../src/store/createPersistence';
 import { listVisibleLabels, readSetup } from './setup';
 import { startHeadlessLauncher, type HeadlessLauncher } from './startHeadlessLauncher';
 
 async function startWithHiddenDiary() {
   const app = await startHeadlessLauncher();
-  await app.perform(async () => {
-    await setUpLivedIn(app);
-    await app.dispatch(setPasskey(SAMPLE_PASSKEY));
-    await app.dispatch(hidePackage(app.getAppEntry('Diary')));
+  await app.runAction(async () => {
+    await setUpSampleData(app);
+    await hideApps(app, ['Diary']);
     app.dispatch(settingsChanged({ theme: 'light' }));
   });
   return app;
 }
 
-const freeSpace = ({ phone, perform }: HeadlessLauncher) =>
-  perform(() => phone.window.runInBackground(() => phone.disk.setFull(false)));
+const freeDiskSpace = ({ phone, runAction }: HeadlessLauncher) =>
+  runAction(() => phone.window.runInBackground(() => phone.disk.setFull(false)));
 
 const FAULTS: [string, (phone: HeadlessLauncher['phone']) => void, StorageIssue][] = [
   ['a full disk', ({ disk }) => disk.setFull(true), 'writeFailed'],
@@ -51,9 +48,9 @@ describe.each(FAULTS)('with %s', (_description, injectFault, expectedIssue) => {
   }
 
   test('an app opens from Home, and the user is told', async () => {
-    const { phone, perform, dispatch, getState, getAppEntry } = await restartWithFault();
+    const { phone, runAction, dispatch, getState, getAppEntry } = await restartWithFault();
 
-    await perform(() => dispatch(launchApp(getAppEntry('Maps'))));
+    await runAction(() => dispatch(launchApp(getAppEntry('Maps'))));
 
     expect(selectIsOnboarding(getState())).toBe(false);
     expect(phone.window.getOpenedApp()?.label).toBe('Maps');
@@ -92,7 +89,7 @@ test('a corrupt database file is kept, and the new one stores changes', async ()
   app.phone.database.corruptFile();
   await app.restartProcess();
 
-  await app.perform(() => app.dispatch(createFolder('Games')));
+  await app.runAction(() => app.dispatch(createFolder('Games')));
   await app.restartProcess();
 
   expect(app.phone.database.getQuarantinedFileCount()).toBe(1);
@@ -108,7 +105,7 @@ test('a database that a write finds corrupt is kept, and rebuilt with nothing lo
   const expectedContent = readContent();
   app.phone.database.corruptFile();
 
-  expect(await app.perform(() => app.dispatch(createFolder('Games')))).toBeNull();
+  expect(await app.runAction(() => app.dispatch(createFolder('Games')))).toBeNull();
   await app.restartProcess();
 
   expect(app.phone.database.getQuarantinedFileCount()).toBe(1);
@@ -134,8 +131,8 @@ test.each(['database', 'keyValueStorage'] as const)(
     app.phone.disk.setUnreadable(storeName, true);
     await app.restartProcess();
     app.phone.disk.setUnreadable(storeName, false);
-    await app.perform(() => app.dispatch(launchApp(app.getAppEntry('Maps'))));
-    await app.perform(() => app.phone.window.pressHome());
+    await app.runAction(() => app.dispatch(launchApp(app.getAppEntry('Maps'))));
+    await app.runAction(() => app.phone.window.pressHome());
 
     await app.restartProcess();
 
@@ -155,10 +152,10 @@ test('no app is listed when the database and the settings are both corrupt', asy
 });
 
 test('an edit on a full disk is refused with the reason, and changes nothing', async () => {
-  const { phone, perform, dispatch, getState } = await startWithHiddenDiary();
+  const { phone, runAction, dispatch, getState } = await startWithHiddenDiary();
   phone.disk.setFull(true);
 
-  await perform(() => dispatch(createFolder('Games')));
+  await runAction(() => dispatch(createFolder('Games')));
 
   expect(readSetup(getState()).folders).not.toContain('Games');
   expect(getState().toast.current?.message).toMatch(/storage is full/);
@@ -168,11 +165,11 @@ test('a setting and a launch count from a full disk are stored once space is fre
   const app = await startWithHiddenDiary();
   const notes = app.getAppEntry('Notes');
   app.phone.disk.setFull(true);
-  await app.perform(() => app.dispatch(settingsChanged({ theme: 'dark' })));
-  await app.perform(() => app.dispatch(launchApp(notes)));
-  await app.perform(() => app.phone.window.pressHome());
+  await app.runAction(() => app.dispatch(settingsChanged({ theme: 'dark' })));
+  await app.runAction(() => app.dispatch(launchApp(notes)));
+  await app.runAction(() => app.phone.window.pressHome());
 
-  await freeSpace(app);
+  await freeDiskSpace(app);
 
   expect(selectStorageIssues(app.getState())).toEqual([]);
   await app.restartProcess();

@@ -6,7 +6,7 @@ import { setPasskey } from '../../src/features/vault/passkeyThunks';
 import { AcknowledgedFacts } from './simulation/facts';
 import { expectInvariants } from './simulation/invariants';
 import { APPS, type Simulation, type Step } from './simulation/Simulation';
-import { repairDisk, SYSTEM_EVENTS } from './simulation/systemEvents';
+import { clearDiskFaults, SYSTEM_EVENTS } from './simulation/systemEvents';
 import { USER_ACTIONS } from './simulation/userActions';
 import { startHeadlessLauncher } from './startHeadlessLauncher';
 
@@ -20,7 +20,7 @@ type StepName = keyof typeof USER_ACTIONS | keyof typeof SYSTEM_EVENTS;
 const STEPS: Record<StepName, Step> = { ...USER_ACTIONS, ...SYSTEM_EVENTS };
 
 /** More frequent, so that a run hides apps, restarts often, and mostly has a working disk. */
-const FREQUENT_STEP_NAMES: StepName[] = ['hideApp', 'restart', 'repairDisk', 'pressHome'];
+const FREQUENT_STEP_NAMES: StepName[] = ['hideApp', 'restart', 'clearDiskFaults', 'pressHome'];
 
 const stepsArbitrary = fc.array(
   fc.tuple(
@@ -34,7 +34,7 @@ const stepsArbitrary = fc.array(
 );
 
 /** Each call consumes one digit of `randomNumber`, in the base of the item count. */
-function createPicker(randomNumber: number): Simulation['pick'] {
+function createPicker(randomNumber: number): Simulation['pickItem'] {
   let remainder = randomNumber;
   return <Item>(items: readonly Item[]) => {
     const item = items[remainder % items.length] as Item;
@@ -44,9 +44,9 @@ function createPicker(randomNumber: number): Simulation['pick'] {
 }
 
 async function runStep(simulation: Simulation, step: Step): Promise<void> {
-  const { phone, perform, restartProcess } = simulation;
+  const { phone, runAction, restartProcess } = simulation;
   const requestCount = phone.lyrics.listRequests().length;
-  await perform(() => step(simulation));
+  await runAction(() => step(simulation));
   // A step may wait for the launcher to become idle, and then go on.
   await jest.advanceTimersByTimeAsync(0);
   // Android starts the home app again whenever it dies, which an injected kill can repeat.
@@ -58,7 +58,7 @@ async function runSimulation(steps: [StepName, number][]): Promise<void> {
   const simulation: Simulation = {
     ...(await startHeadlessLauncher({ apps: APPS })),
     facts: new AcknowledgedFacts(),
-    pick: createPicker(0),
+    pickItem: createPicker(0),
     text: '',
     isStoreContactAllowed: false,
   };
@@ -68,11 +68,11 @@ async function runSimulation(steps: [StepName, number][]): Promise<void> {
   });
 
   for (const [index, [stepName, randomNumber]] of steps.entries()) {
-    simulation.pick = createPicker(randomNumber);
+    simulation.pickItem = createPicker(randomNumber);
     simulation.text = `Step ${index}`;
     await runStep(simulation, STEPS[stepName]);
   }
-  await runStep(simulation, repairDisk);
+  await runStep(simulation, clearDiskFaults);
   await runStep(simulation, ({ phone }) => phone.killProcess());
 }
 

@@ -1,11 +1,9 @@
-import { setUpLivedIn } from '../../dev/scenarios/baseStates';
-import { SAMPLE_PASSKEY } from '../../dev/scenarios/samplePasskey';
+import { hideApps } from '../../dev/scenarios/baseStates';
+import { setUpSampleData } from '../../dev/scenarios/sampleData';
 import { selectBackupStage } from '../../src/features/backup/backupSlice';
 import { applyBackup } from '../../src/features/backup/restoreThunks';
 import { settingsChanged } from '../../src/features/settings/settingsSlice';
 import { selectStorageIssues } from '../../src/features/storage/storageSlice';
-import { hidePackage } from '../../src/features/vault/hiddenKeysThunks';
-import { setPasskey } from '../../src/features/vault/passkeyThunks';
 import { readFixture } from '../fixtures/readFixture';
 import { listVisibleLabels, openBackupText, readSetup } from './setup';
 import { startHeadlessLauncher, type HeadlessLauncher } from './startHeadlessLauncher';
@@ -16,16 +14,15 @@ const WRITE_NUMBERS = [1, 2, 3, 4];
 /** A phone in use, with Dating hidden, on which the fixture is under review. It hides Diary. */
 async function prepareRestore() {
   const app = await startHeadlessLauncher();
-  await app.perform(async () => {
-    await setUpLivedIn(app);
-    await app.dispatch(setPasskey(SAMPLE_PASSKEY));
-    await app.dispatch(hidePackage(app.getAppEntry('Dating')));
+  await app.runAction(async () => {
+    await setUpSampleData(app);
+    await hideApps(app, ['Dating']);
     await openBackupText(app, readFixture('backup-v1.json'));
   });
   return app;
 }
 
-const runRestore = (app: HeadlessLauncher) => app.perform(() => app.dispatch(applyBackup()));
+const runRestore = (app: HeadlessLauncher) => app.runAction(() => app.dispatch(applyBackup()));
 
 let oldSetup: ReturnType<typeof readSetup>;
 let newSetup: ReturnType<typeof readSetup>;
@@ -121,7 +118,7 @@ test('a pending record that was not deleted does not undo a later setting', asyn
   const app = await prepareRestore();
   app.phone.disk.failAtWrite(WRITE_NUMBERS.length);
   await runRestore(app);
-  await app.perform(() => app.dispatch(settingsChanged({ theme: 'dark' })));
+  await app.runAction(() => app.dispatch(settingsChanged({ theme: 'dark' })));
 
   await app.restartProcess();
 
@@ -148,7 +145,7 @@ test('a hidden package that was not installed is hidden from the moment it is', 
   await runRestore(app);
   await app.restartProcess();
 
-  await app.perform(() => app.phone.apps.installApp({ name: 'Poker' }));
+  await app.runAction(() => app.phone.apps.installApp({ name: 'Poker' }));
 
   expect(app.getAppEntry('Poker').isAvailable).toBe(true);
   expect(listVisibleLabels(app.getState())).not.toContain('Poker');

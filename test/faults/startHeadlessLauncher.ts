@@ -8,7 +8,7 @@ import {
   type SimulatedPhoneOptions,
 } from '../../dev/phone/createSimulatedPhone';
 
-export interface HeadlessLauncherOptions extends SimulatedPhoneOptions {
+interface HeadlessLauncherOptions extends SimulatedPhoneOptions {
   /** Runs before the launcher first starts. */
   preparePhone?: (phone: SimulatedPhone) => unknown;
 }
@@ -28,7 +28,7 @@ afterEach(disposePhone);
  * Runs `action` and everything that it causes without time passing. Resolves undefined if the
  * action is still pending then, as it is when the process was killed during it.
  */
-async function perform<Result>(action: () => Result): Promise<Awaited<Result> | undefined> {
+async function runAction<Result>(action: () => Result): Promise<Awaited<Result> | undefined> {
   const result = action();
   const idle = jest.advanceTimersByTimeAsync(0).then(() => undefined);
   try {
@@ -51,12 +51,12 @@ export async function startHeadlessLauncher({
 
   const phone = createSimulatedPhone(phoneOptions);
   const runner = createLauncherRunner(phone);
-  const restartProcess = () => perform(() => runner.restartLauncher().ready);
+  const restartProcess = () => runAction(() => runner.restartLauncher().ready);
   currentPhone = phone;
 
   await preparePhone?.(phone);
   await restartProcess();
-  return { ...createLauncherDriver(phone, runner), perform, restartProcess };
+  return { ...createLauncherDriver(phone, runner), runAction, restartProcess };
 }
 
 export type HeadlessLauncher = Awaited<ReturnType<typeof startHeadlessLauncher>>;

@@ -81,8 +81,8 @@ test('a database of a newer version is reported and left as it is', async () => 
 test('the format-1 backup restores, and counts the packages that are not installed', async () => {
   const app = await startHeadlessLauncher();
 
-  await app.perform(() => openBackupText(app, readFixture('backup-v1.json')));
-  await app.perform(() => app.dispatch(applyBackup()));
+  await app.runAction(() => openBackupText(app, readFixture('backup-v1.json')));
+  await app.runAction(() => app.dispatch(applyBackup()));
 
   const setup = readSetup(app.getState());
   expect(setup).toMatchObject(VERSION_1_SETUP);

@@ -1,4 +1,5 @@
 import { View, type ViewStyle } from 'react-native';
+
 import type { GradientViewProps } from '../../../src/services/NativeViews';
 
 /** Drawn with CSS. Only the direction from `start` to `end` is used, not their distance. */

@@ -1,4 +1,5 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
+
 import type { WidgetViewProps } from '../../../src/services/NativeViews';
 import { createMonochromeIconUri } from '../appIcons';
 import type { SampleWidget } from '../samples/widgets';

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { RenderedLauncher } from '../../renderLauncher';
 
 export function fillInput(app: RenderedLauncher, label: string, text: string): Promise<void> {
-  return app.perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  return app.runAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export function pressControl(
@@ -12,5 +12,5 @@ export function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   const control = screen.getByRole(role, { name });
-  return app.perform(() => void fireEvent.press(control));
+  return app.runAction(() => void fireEvent.press(control));
 }

@@ -23,16 +23,12 @@ export async function pinToSlot(app: RenderedLauncher, label: string, slotNumber
 }
 
 /** The results for `digits`, typed on a cleared Home. */
-export async function searchFor(app: RenderedLauncher, digits: string): Promise<string[]> {
+export async function searchByDigits(app: RenderedLauncher, digits: string): Promise<string[]> {
   await app.pressHome();
   await app.pressDigits(digits);
   const labels = app.getResultLabels();
   await app.pressHome();
   return labels;
-}
-
-export function queryButton(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
 }
 
 export function queryTypedDigits() {

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../../../src/constants/time';
 import { DEFAULT_NOW_MS } from '../../../dev/phone/systemClock.fake';
+import { MINUTE_MS } from '../../../src/constants/time';
 import {
   renderLauncher,
   type RenderedLauncher,
@@ -23,8 +23,8 @@ export async function renderRunningTimer(options?: RenderLauncherOptions) {
 }
 
 /** Moves the clocks in one step, which spares a render for each second. */
-export function skipMinutes({ phone, perform }: RenderedLauncher, minutes: number) {
-  return perform(() => phone.clock.skipTime(minutes * MINUTE_MS));
+export function skipMinutes({ phone, runAction }: RenderedLauncher, minutes: number) {
+  return runAction(() => phone.clock.skipTime(minutes * MINUTE_MS));
 }
 
 const getMinuteOffset = (timeMs: number) => (timeMs - DEFAULT_NOW_MS) / MINUTE_MS;

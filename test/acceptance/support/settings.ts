@@ -17,7 +17,7 @@ export async function renderSettings(options: RenderLauncherOptions = {}) {
 
 export async function renderPremiumSettings(): Promise<RenderedLauncher> {
   const app = await renderSettings();
-  await app.perform(() => app.dispatch(purchasePlan('lifetime')));
+  await app.runAction(() => app.dispatch(purchasePlan('lifetime')));
   return app;
 }
 

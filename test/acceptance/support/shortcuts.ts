@@ -30,6 +30,7 @@ export async function renderWithShortcuts(
   options: RenderLauncherOptions = {},
 ) {
   const app = await renderLauncher({ apps: SHORTCUT_APPS, ...options });
-  for (const fields of shortcuts) await app.perform(() => app.dispatch(saveShortcut(null, fields)));
+  for (const fields of shortcuts)
+    await app.runAction(() => app.dispatch(saveShortcut(null, fields)));
   return app;
 }

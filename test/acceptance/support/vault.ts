@@ -1,28 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { SAMPLE_PASSKEY } from '../../../dev/scenarios/samplePasskey';
-import { hidePackage } from '../../../src/features/vault/hiddenKeysThunks';
-import { setPasskey } from '../../../src/features/vault/passkeyThunks';
-import type { KeypadKey } from '../../../src/services/LauncherWindow';
+import { hideApps } from '../../../dev/scenarios/baseStates';
+import { INCORRECT_PASSKEY, SAMPLE_PASSKEY } from '../../../dev/scenarios/samplePasskey';
 import {
   renderLauncher,
   type RenderedLauncher,
   type RenderLauncherOptions,
 } from '../../renderLauncher';
-import { searchFor } from './home';
+import { searchByDigits } from './home';
 
 export const PASSKEY = SAMPLE_PASSKEY;
-export const INCORRECT_PASSKEY = '1111';
 
 /** All three match the digit 3. */
 export const VAULT_APPS = [{ name: 'Dating' }, { name: 'Diary' }, { name: 'Files' }];
 
 /** Sets `PASSKEY` and hides the app `appName`, through the store. */
 export function arrangeHiddenApp(app: RenderedLauncher, appName: string): Promise<void> {
-  return app.perform(async () => {
-    await app.dispatch(setPasskey(PASSKEY));
-    await app.dispatch(hidePackage(app.getAppEntry(appName)));
-  });
+  return app.runAction(() => hideApps(app, [appName]));
 }
 
 /** A phone with `VAULT_APPS`, of which Diary is hidden. */
@@ -34,9 +28,7 @@ export async function renderWithHiddenApp(options: RenderLauncherOptions = {}) {
 
 /** Types `digits` and OK on the hardware keys, which need no query of the rendered tree. */
 export function enterPasskey(app: RenderedLauncher, digits: string): Promise<void> {
-  return app.perform(() => {
-    for (const key of [...digits, 'ok']) app.phone.window.pressHardwareKey(key as KeypadKey);
-  });
+  return app.runAction(() => app.submitHardwareDigits(digits));
 }
 
 export function openPasskeyScreen(app: RenderedLauncher): Promise<void> {
@@ -66,5 +58,5 @@ export function isVaultOpen(): boolean {
 
 /** Those of `VAULT_APPS` that the keypad finds. */
 export function listVisibleApps(app: RenderedLauncher): Promise<string[]> {
-  return searchFor(app, '3');
+  return searchByDigits(app, '3');
 }

@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_WIDGETS } from '../../../dev/phone/samples/widgets';
-import { placeWidget } from '../../../dev/scenarios/baseStates';
+import { addSampleWidget } from '../../../dev/scenarios/baseStates';
 import { renderLauncher, type RenderedLauncher } from '../../renderLauncher';
 
 /** Each inner array is one stack of sample widget labels. */
-export async function placeStacks(app: RenderedLauncher, stacks: string[][]): Promise<void> {
+export async function addSampleStacks(app: RenderedLauncher, stacks: string[][]): Promise<void> {
   for (const [stackIndex, labels] of stacks.entries()) {
-    for (const label of labels) await app.perform(() => placeWidget(app, label, stackIndex));
+    for (const label of labels) await app.runAction(() => addSampleWidget(app, label, stackIndex));
   }
 }
 
 export async function renderWidgetCenter(stacks: string[][] = []) {
   const app = await renderLauncher();
-  await placeStacks(app, stacks);
+  await addSampleStacks(app, stacks);
   await app.openRoute({ name: 'widgetCenter' });
   return app;
 }

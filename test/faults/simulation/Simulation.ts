@@ -4,8 +4,6 @@ import { selectAppEntries } from '../../../src/features/apps/appsSelectors';
 import type { HeadlessLauncher } from '../startHeadlessLauncher';
 import type { AcknowledgedFacts } from './facts';
 
-export const LYRICS_SERVER_URL = 'https://lyrics.example.com';
-
 /** Few, so that random steps meet on the same app. */
 export const APPS: AppDefinition[] = [
   { name: 'Phone', linkPrefixes: ['tel:'] },
@@ -18,7 +16,7 @@ export const APPS: AppDefinition[] = [
 export interface Simulation extends HeadlessLauncher {
   facts: AcknowledgedFacts;
   /** Selects an item from the current step's random number. */
-  pick: <Item>(items: readonly Item[]) => Item;
+  pickItem: <Item>(items: readonly Item[]) => Item;
   /** Unique to the current step. */
   text: string;
   isStoreContactAllowed: boolean;
@@ -29,7 +27,7 @@ export type Step = (simulation: Simulation) => unknown;
 /** A step on a random installed app. */
 export function withInstalledApp(step: (simulation: Simulation, name: string) => unknown): Step {
   return (simulation) => {
-    const { name } = simulation.pick(APPS);
+    const { name } = simulation.pickItem(APPS);
     return simulation.phone.apps.isInstalled(name) ? step(simulation, name) : undefined;
   };
 }

@@ -11,7 +11,7 @@ export const SETTINGS_KINDS = ['setting', 'entitlement'] as const;
 type FactKind = (typeof DATABASE_KINDS | typeof SETTINGS_KINDS)[number] | 'hidden';
 
 /** One thing that the user has set, such as the alias of the app `name`. */
-export interface Fact {
+interface Fact {
   kind: FactKind;
   name: string;
   value: unknown;
@@ -45,21 +45,21 @@ export function readFactValue(state: RootState, { kind, name }: Fact): unknown {
 export class AcknowledgedFacts {
   private facts: Fact[] = [];
 
-  list(kinds: readonly FactKind[]): Fact[] {
+  listFacts(kinds: readonly FactKind[]): Fact[] {
     return this.facts.filter(({ kind }) => kinds.includes(kind));
   }
 
-  forget(isMatch: (fact: Fact) => boolean): void {
+  removeFacts(isMatch: (fact: Fact) => boolean): void {
     this.facts = this.facts.filter((fact) => !isMatch(fact));
   }
 
-  forgetKinds(kinds: readonly FactKind[]): void {
-    this.forget(({ kind }) => kinds.includes(kind));
+  removeFactsOfKinds(kinds: readonly FactKind[]): void {
+    this.removeFacts(({ kind }) => kinds.includes(kind));
   }
 
   /** Until `saving` resolves true, the old value and the new one are both correct. */
-  async record(fact: Fact, saving: Promise<boolean> | boolean): Promise<void> {
-    this.forget(({ kind, name }) => kind === fact.kind && name === fact.name);
+  async recordFact(fact: Fact, saving: Promise<boolean> | boolean): Promise<void> {
+    this.removeFacts(({ kind, name }) => kind === fact.kind && name === fact.name);
     if (await saving) this.facts.push(fact);
   }
 }

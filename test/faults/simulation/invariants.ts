@@ -18,11 +18,13 @@ import {
 import { selectTodoGroups } from '../../../src/features/todos/todosSlice';
 import { selectVisibleWidgets } from '../../../src/features/widgets/widgetsSelectors';
 import type { RootState } from '../../../src/store/types';
+import { LYRICS_SERVER_URL } from '../../lyrics.fake';
 import type { LyricsRequest } from '../../lyrics.fake';
 import { DATABASE_KINDS, readFactValue, SETTINGS_KINDS } from './facts';
-import { LYRICS_SERVER_URL, type Simulation } from './Simulation';
+import { type Simulation } from './Simulation';
 
-const listHiddenNames = ({ facts }: Simulation) => facts.list(['hidden']).map(({ name }) => name);
+const listHiddenNames = ({ facts }: Simulation) =>
+  facts.listFacts(['hidden']).map(({ name }) => name);
 
 function expectNoCrash({ getState }: Simulation): void {
   expect(selectIsStoredDataLoaded(getState())).toBe(true);
@@ -34,7 +36,7 @@ function expectNoCrash({ getState }: Simulation): void {
 /** A store that cannot be read in this process is exempt, provided that the user is told. */
 function expectNothingLost({ getState, facts }: Simulation): void {
   const issues = selectStorageIssues(getState());
-  const expectedFacts = facts.list([
+  const expectedFacts = facts.listFacts([
     'hidden',
     ...(issues.includes('databaseUnavailable') ? [] : DATABASE_KINDS),
     ...(issues.includes('settingsUnreadable') ? [] : SETTINGS_KINDS),

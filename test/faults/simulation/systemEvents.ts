@@ -49,25 +49,25 @@ const FALLIBLE_METHODS: MethodPath[] = [
 /** Corruption has its own steps, which update the model. */
 const TRANSIENT_ERROR_CODES = SERVICE_ERROR_CODES.filter((code) => code !== 'DATA_CORRUPT');
 
-export function repairDisk({ phone: { disk } }: Simulation): void {
+export function clearDiskFaults({ phone: { disk } }: Simulation): void {
   disk.setFull(false);
   disk.clearWriteFault();
   STORE_NAMES.forEach((storeName) => disk.setUnreadable(storeName, false));
 }
 
 export const SYSTEM_EVENTS = {
-  installApp({ phone, pick }) {
+  installApp({ phone, pickItem }) {
     const absentApps = APPS.filter(({ name }) => !phone.apps.isInstalled(name));
-    if (absentApps.length > 0) phone.apps.installApp(pick(absentApps));
+    if (absentApps.length > 0) phone.apps.installApp(pickItem(absentApps));
   },
   removeApp: withInstalledApp(({ phone, facts }, appName) => {
-    facts.forget(({ name }) => name === appName);
+    facts.removeFacts(({ name }) => name === appName);
     phone.apps.removeApp(appName);
   }),
   updateApp: withInstalledApp(({ phone }, name) => phone.apps.updateApp(name)),
   switchActivity: withInstalledApp(({ phone }, name) => phone.apps.switchActivity(name)),
-  toggleApp: withInstalledApp(({ phone, pick }, name) =>
-    phone.apps.setAppEnabled(name, pick([true, false])),
+  toggleApp: withInstalledApp(({ phone, pickItem }, name) =>
+    phone.apps.setAppEnabled(name, pickItem([true, false])),
   ),
   toggleSdCard: ({ phone: { apps } }) => apps.setSdCardMounted(!apps.isSdCardMounted()),
   toggleWorkProfile: ({ phone: { apps } }) =>
@@ -80,40 +80,41 @@ export const SYSTEM_EVENTS = {
   startPlayback: withInstalledApp(({ phone, text }, name) =>
     phone.media.startPlayback(name, { title: text, artist: name }),
   ),
-  togglePermission({ phone: { permissions, window }, pick }) {
-    const name = pick(PERMISSION_NAMES);
+  togglePermission({ phone: { permissions, window }, pickItem }) {
+    const name = pickItem(PERMISSION_NAMES);
     window.runInBackground(() => permissions.setGranted(name, !permissions.isGranted(name)));
   },
 
-  advanceTime: ({ pick }) => jest.advanceTimersByTime(pick([300, 5000, 30 * MINUTE_MS])),
-  skipTime: ({ phone, pick }) => phone.clock.skipTime(pick([MINUTE_MS, DAY_MS, 8 * DAY_MS])),
-  shiftWallClock: ({ phone, pick }) =>
-    phone.clock.shiftWallClock(pick([-400, -1, 1, 400]) * DAY_MS),
-  changeTimeZone: ({ phone, pick }) =>
-    phone.clock.setTimeFormat({ timeZone: pick(['Pacific/Kiritimati', 'America/St_Johns']) }),
+  advanceTime: ({ pickItem }) => jest.advanceTimersByTime(pickItem([300, 5000, 30 * MINUTE_MS])),
+  skipTime: ({ phone, pickItem }) =>
+    phone.clock.skipTime(pickItem([MINUTE_MS, DAY_MS, 8 * DAY_MS])),
+  shiftWallClock: ({ phone, pickItem }) =>
+    phone.clock.shiftWallClock(pickItem([-400, -1, 1, 400]) * DAY_MS),
+  changeTimeZone: ({ phone, pickItem }) =>
+    phone.clock.setTimeFormat({ timeZone: pickItem(['Pacific/Kiritimati', 'America/St_Johns']) }),
 
-  failNextCall: ({ phone, pick }) =>
-    phone.faults.failNextCall(pick(FALLIBLE_METHODS), pick(TRANSIENT_ERROR_CODES)),
-  failAtWrite: ({ phone, pick }) => phone.disk.failAtWrite(pick([1, 2, 3, 4])),
-  killAtWrite: ({ phone, pick }) => phone.disk.killAtWrite(pick([1, 2, 3, 4])),
-  degradeDisk({ phone, pick }) {
-    const target = pick(['space', ...STORE_NAMES] as const);
+  failNextCall: ({ phone, pickItem }) =>
+    phone.faults.failNextCall(pickItem(FALLIBLE_METHODS), pickItem(TRANSIENT_ERROR_CODES)),
+  failAtWrite: ({ phone, pickItem }) => phone.disk.failAtWrite(pickItem([1, 2, 3, 4])),
+  killAtWrite: ({ phone, pickItem }) => phone.disk.killAtWrite(pickItem([1, 2, 3, 4])),
+  degradeDisk({ phone, pickItem }) {
+    const target = pickItem(['space', ...STORE_NAMES] as const);
     if (target === 'space') phone.disk.setFull(true);
     else phone.disk.setUnreadable(target, true);
   },
-  repairDisk,
-  changeBillingMode: ({ phone, pick }) => phone.billing.setMode(pick(BILLING_MODES)),
-  changeLyricsReply: ({ phone, pick }) =>
-    phone.lyrics.setReply({ mode: pick(LYRICS_MODES), delayMs: pick([0, 4000]) }),
+  clearDiskFaults,
+  changeBillingMode: ({ phone, pickItem }) => phone.billing.setMode(pickItem(BILLING_MODES)),
+  changeLyricsReply: ({ phone, pickItem }) =>
+    phone.lyrics.setReply({ mode: pickItem(LYRICS_MODES), delayMs: pickItem([0, 4000]) }),
 
   // Whatever a destroyed file held may be lost, except that a hidden app must stay hidden.
-  corruptFile({ phone, facts, pick }) {
-    const target = pick(['database', 'settings', 'deletedSettings'] as const);
+  corruptFile({ phone, facts, pickItem }) {
+    const target = pickItem(['database', 'settings', 'deletedSettings'] as const);
     phone.killProcess();
-    facts.forgetKinds(target === 'database' ? DATABASE_KINDS : SETTINGS_KINDS);
+    facts.removeFactsOfKinds(target === 'database' ? DATABASE_KINDS : SETTINGS_KINDS);
     if (target === 'database') phone.database.corruptFile();
     else if (target === 'settings') phone.keyValueStorage.corruptValues();
     else phone.keyValueStorage.clearValues();
   },
-  restart: ({ phone, pick }) => pick([phone.killProcess, phone.forceStop, phone.reboot])(),
+  restart: ({ phone, pickItem }) => pickItem([phone.killProcess, phone.forceStop, phone.reboot])(),
 } satisfies Record<string, Step>;

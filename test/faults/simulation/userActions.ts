@@ -23,7 +23,8 @@ import { recoverLostHiddenSet } from '../../../src/features/vault/vaultThunks';
 import { addWidget } from '../../../src/features/widgets/addWidgetThunks';
 import { selectStacks } from '../../../src/features/widgets/widgetsSelectors';
 import { THEME_NAMES } from '../../../src/theme/createTheme';
-import { APPS, LYRICS_SERVER_URL, withAppEntry, type Simulation, type Step } from './Simulation';
+import { LYRICS_SERVER_URL } from '../../lyrics.fake';
+import { APPS, withAppEntry, type Simulation, type Step } from './Simulation';
 
 /** A persisted slice changes at once, and counts as saved unless a storage problem is shown. */
 async function waitForPersistence({ phone, getState }: Simulation): Promise<boolean> {
@@ -31,10 +32,10 @@ async function waitForPersistence({ phone, getState }: Simulation): Promise<bool
   return phone.isProcessAlive() && selectStorageIssues(getState()).length === 0;
 }
 
-/** With both copies of the hidden set lost, the right passkey lists every app again. */
+/** With both copies of the hidden set lost, the correct passkey lists every app again. */
 async function unlockVault({ dispatch, getState, facts }: Simulation): Promise<boolean> {
   if ((await dispatch(checkPasskey(SAMPLE_PASSKEY))) !== 'correct') return false;
-  if (selectIsHiddenSetLost(getState())) facts.forgetKinds(['hidden']);
+  if (selectIsHiddenSetLost(getState())) facts.removeFactsOfKinds(['hidden']);
   await dispatch(recoverLostHiddenSet());
   return true;
 }
@@ -42,75 +43,78 @@ async function unlockVault({ dispatch, getState, facts }: Simulation): Promise<b
 const hideApp = withAppEntry(({ dispatch, getState, facts }, entry) => {
   if (selectIsHiddenSetLost(getState())) return;
   const fact = { kind: 'hidden', name: entry.label, value: true } as const;
-  return facts.record(fact, dispatch(hidePackage(entry)));
+  return facts.recordFact(fact, dispatch(hidePackage(entry)));
 });
 
 export const USER_ACTIONS = {
-  typeAppCode({ pick, typeDigits }) {
-    typeDigits(getT9Code(pick(APPS).name).slice(0, pick([1, 2, 3])));
+  typeAppCode({ pickItem, typeDigits }) {
+    typeDigits(getT9Code(pickItem(APPS).name).slice(0, pickItem([1, 2, 3])));
   },
-  pressKey: ({ dispatch, pick }) => dispatch(pressHomeKey(pick(['ok', 'backspace', '0', '7']))),
+  pressKey: ({ dispatch, pickItem }) =>
+    dispatch(pressHomeKey(pickItem(['ok', 'backspace', '0', '7']))),
   pressHome({ phone }) {
     phone.screenLock.setLocked(false);
     phone.window.pressHome();
   },
   pressBack: ({ phone }) => phone.window.pressBack(),
-  openScreen({ openRoute, pick }) {
-    openRoute({ name: pick(['widgetCenter', 'quickGlance', 'pomodoro', 'lyrics', 'settings']) });
+  openScreen({ openRoute, pickItem }) {
+    openRoute({
+      name: pickItem(['widgetCenter', 'quickGlance', 'pomodoro', 'lyrics', 'settings']),
+    });
   },
   lockScreen: ({ dispatch }) => dispatch(lockScreen()),
 
   renameApp: withAppEntry(({ dispatch, facts, text }, { id, label }) =>
-    facts.record(
+    facts.recordFact(
       { kind: 'alias', name: label, value: text },
       dispatch(updateAppPreferences(id, { alias: text })),
     ),
   ),
-  pinApp: withAppEntry(({ dispatch, facts, pick }, { id, label }) => {
-    const slot = pick([0, 1, 2, 3]);
-    facts.forget(({ kind, value }) => kind === 'pin' && value === slot);
-    return facts.record({ kind: 'pin', name: label, value: slot }, dispatch(pinItem(id, slot)));
+  pinApp: withAppEntry(({ dispatch, facts, pickItem }, { id, label }) => {
+    const slot = pickItem([0, 1, 2, 3]);
+    facts.removeFacts(({ kind, value }) => kind === 'pin' && value === slot);
+    return facts.recordFact({ kind: 'pin', name: label, value: slot }, dispatch(pinItem(id, slot)));
   }),
   hideApp,
   unhideApp: withAppEntry(({ dispatch, facts }, entry) => {
-    facts.forget(({ kind, name }) => kind === 'hidden' && name === entry.label);
+    facts.removeFacts(({ kind, name }) => kind === 'hidden' && name === entry.label);
     return dispatch(unhidePackage(entry));
   }),
   unlockVault,
 
   createFolder: ({ dispatch, facts, text }) =>
-    facts.record(
+    facts.recordFact(
       { kind: 'folder', name: text, value: true },
       dispatch(createFolder(text)).then((folderId) => folderId !== null),
     ),
-  moveAppToFolder: withAppEntry(({ dispatch, getState, pick }, { id }) =>
-    dispatch(moveAppToFolder(id, pick([null, ...selectFolders(getState())])?.id ?? null)),
+  moveAppToFolder: withAppEntry(({ dispatch, getState, pickItem }, { id }) =>
+    dispatch(moveAppToFolder(id, pickItem([null, ...selectFolders(getState())])?.id ?? null)),
   ),
   deleteFolder({ dispatch, getState, facts }) {
     const [folder] = selectFolders(getState());
     if (!folder) return;
     const fact = { kind: 'folder', name: folder.name, value: false } as const;
-    return facts.record(fact, dispatch(deleteItem(folder.id)));
+    return facts.recordFact(fact, dispatch(deleteItem(folder.id)));
   },
-  createShortcut({ dispatch, facts, pick, text }) {
-    const fields = pick([
+  createShortcut({ dispatch, facts, pickItem, text }) {
+    const fields = pickItem([
       { type: 'call', target: '+442079460000' },
       { type: 'chat', target: 'chat:office' },
       { type: 'web', target: 'https://example.com' },
     ] as const);
-    return facts.record(
+    return facts.recordFact(
       { kind: 'shortcut', name: text, value: true },
       dispatch(saveShortcut(null, { ...fields, label: text })).then((result) => result === 'saved'),
     );
   },
   addTodo: ({ dispatch, facts, text }) =>
-    facts.record(
+    facts.recordFact(
       { kind: 'todo', name: text, value: true },
       dispatch(addTodo({ text, dueDate: '2027-01-10' })),
     ),
   deleteTodo({ dispatch, getState, facts }) {
     const [todo] = getState().todos;
-    facts.forget(({ name }) => name === todo?.text);
+    facts.removeFacts(({ name }) => name === todo?.text);
     return todo && dispatch(deleteTodo(todo));
   },
   async addWidget({ phone, dispatch, getState, facts }) {
@@ -120,35 +124,35 @@ export const USER_ACTIONS = {
     if (answer !== undefined) phone.dialogs.answerDialog(answer);
     await adding;
     const widget = selectStacks(getState()).at(-1)?.widgets[0];
-    if (widget) await facts.record({ kind: 'widget', name: widget.id, value: true }, true);
+    if (widget) await facts.recordFact({ kind: 'widget', name: widget.id, value: true }, true);
   },
   resetUsage: ({ dispatch }) => dispatch(resetUsage()),
   dismissNotifications: ({ dispatch }) => dispatch(dismissVisibleNotifications()),
-  controlTimer: ({ dispatch, pick }) =>
-    dispatch(controlTimer(pick(['start', 'pause', 'skip', 'reset']))),
+  controlTimer: ({ dispatch, pickItem }) =>
+    dispatch(controlTimer(pickItem(['start', 'pause', 'skip', 'reset']))),
 
   changeSetting(simulation) {
-    const { dispatch, facts, pick } = simulation;
-    const [name, value] = pick([
-      ['theme', pick(THEME_NAMES)],
-      ['quickOpen', pick([true, false])],
-      ['learning', pick([true, false])],
+    const { dispatch, facts, pickItem } = simulation;
+    const [name, value] = pickItem([
+      ['theme', pickItem(THEME_NAMES)],
+      ['quickOpen', pickItem([true, false])],
+      ['learning', pickItem([true, false])],
     ] as const);
     dispatch(settingsChanged({ [name]: value }));
-    return facts.record({ kind: 'setting', name, value }, waitForPersistence(simulation));
+    return facts.recordFact({ kind: 'setting', name, value }, waitForPersistence(simulation));
   },
   allowMediaApp: withAppEntry(({ dispatch }, { packageName }) =>
     dispatch(mediaAppToggled({ packageName, isAllowed: true })),
   ),
-  setLyricsServer: ({ dispatch, pick }) =>
-    dispatch(saveLyricsServer(pick([LYRICS_SERVER_URL, '']))),
+  setLyricsServer: ({ dispatch, pickItem }) =>
+    dispatch(saveLyricsServer(pickItem([LYRICS_SERVER_URL, '']))),
   async buyLifetime(simulation) {
     simulation.isStoreContactAllowed = true;
     await simulation.dispatch(purchasePlan('lifetime'));
     if (!simulation.phone.isProcessAlive()) return;
     if (simulation.getState().entitlement.status !== 'lifetime') return;
     const fact = { kind: 'entitlement', name: 'status', value: 'lifetime' } as const;
-    await simulation.facts.record(fact, waitForPersistence(simulation));
+    await simulation.facts.recordFact(fact, waitForPersistence(simulation));
   },
 
   async exportBackup(simulation) {
@@ -164,7 +168,7 @@ export const USER_ACTIONS = {
     await dispatch(pickBackup());
     const { stage } = getState().backup;
     if (stage.name === 'invalid') expect(stage.problem).toEqual({ reason: 'unreadable' });
-    facts.forgetKinds(['alias', 'pin', 'folder', 'shortcut', 'setting']);
+    facts.removeFactsOfKinds(['alias', 'pin', 'folder', 'shortcut', 'setting']);
     await dispatch(applyBackup());
   },
 } satisfies Record<string, Step>;
