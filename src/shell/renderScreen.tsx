@@ -42,7 +42,13 @@ export function renderScreen(route: ScreenRoute): ReactElement {
     case 'folders':
       return <FoldersScreen />;
     case 'launchCountdown':
-      return <LaunchCountdownScreen appId={route.appId} notificationKey={route.notificationKey} />;
+      return (
+        <LaunchCountdownScreen
+          appId={route.appId}
+          notificationKey={route.notificationKey}
+          shortcut={route.shortcut}
+        />
+      );
     case 'licenses':
       return <LicensesScreen />;
     case 'mediaAppPicker':

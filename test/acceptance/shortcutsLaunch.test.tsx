@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_CONTACTS } from '../../dev/phone/samples/contacts';
+import { SECOND_MS } from '../../src/constants/time';
+import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { getT9Code } from '../../src/features/search/t9';
 import type { ShortcutFields } from '../../src/features/shortcuts/shortcut';
 import { saveShortcut } from '../../src/features/shortcuts/shortcutsThunks';
@@ -154,6 +156,50 @@ describe('with a hidden app', () => {
     await arrangeHiddenApp(app, 'Chat');
 
     expect((await launchShortcut(app, shortcut))?.label).toBe('Browser');
+  });
+});
+
+describe('with a launch delay', () => {
+  async function renderWithDelayedApp(appName: string, apps = SHORTCUT_APPS) {
+    const app = await renderWithShortcuts([CHAT_SHORTCUT], { apps });
+    const { id } = app.getAppEntry(appName);
+    await app.runAction(() => app.dispatch(updateAppPreferences(id, { launchDelaySec: 5 })));
+    return app;
+  }
+
+  test('a chat shortcut opens its link only after the countdown of its app', async () => {
+    const app = await renderWithDelayedApp('Chat');
+
+    expect(await launchShortcut(app, CHAT_SHORTCUT)).toBeNull();
+    expect(screen.getByText('Still want Chat?')).toBeOnTheScreen();
+    await app.advanceTime(5 * SECOND_MS);
+    await app.pressButton('Open');
+
+    expect(app.phone.window.getOpenedApp()).toMatchObject({
+      label: 'Chat',
+      target: CHAT_SHORTCUT.target,
+    });
+  });
+
+  test('a chat shortcut that two apps can open waits if either has a delay', async () => {
+    const app = await renderWithDelayedApp('Business Chat', [...SHORTCUT_APPS, SECOND_CHAT_APP]);
+
+    expect(await launchShortcut(app, CHAT_SHORTCUT)).toBeNull();
+    expect(screen.getByText('Still want Business Chat?')).toBeOnTheScreen();
+  });
+
+  test("another app's delay does not apply to a chat shortcut", async () => {
+    const app = await renderWithDelayedApp('Browser');
+
+    expect((await launchShortcut(app, CHAT_SHORTCUT))?.label).toBe('Chat');
+  });
+
+  test('a failed look-up of the link shows a message and opens nothing', async () => {
+    const app = await renderWithDelayedApp('Chat');
+    app.phone.faults.failNextCall('links.findHandlers');
+
+    expect(await launchShortcut(app, CHAT_SHORTCUT)).toBeNull();
+    expect(screen.getByText('No app can open this link')).toBeOnTheScreen();
   });
 });
 

@@ -5,7 +5,8 @@ import { getAppName, type AppEntry } from '../apps/appEntry';
 import { routeOpened } from '../navigation/navigationSlice';
 import { inputCleared } from '../search/searchSlice';
 import { selectSettings } from '../settings/settingsSelectors';
-import { openShortcut } from '../shortcuts/openShortcut';
+import { findDelayedChatApp, openShortcut } from '../shortcuts/openShortcut';
+import type { Shortcut } from '../shortcuts/shortcut';
 import { recordChange } from '../storage/commitChange';
 import { showToastOnFailure } from '../toast/toastThunks';
 import { selectIsPackageHidden } from '../vault/vaultSlice';
@@ -49,6 +50,24 @@ export const launchApp =
     }
   };
 
+/** Opens the shortcut with no launch delay. Only `openItem` and the countdown screen call it. */
+export const launchShortcut =
+  (shortcut: Shortcut): AsyncThunk =>
+  async (dispatch) => {
+    if (await dispatch(openShortcut(shortcut))) await dispatch(completeLaunch(shortcut.id));
+  };
+
+const openChatShortcut =
+  (shortcut: Shortcut): AsyncThunk =>
+  async (dispatch) => {
+    const lookup = dispatch(findDelayedChatApp(shortcut.target));
+    if (!(await dispatch(showToastOnFailure(lookup, i18n.t('shortcuts.errors.noHandler'))))) return;
+    const delayedApp = await lookup;
+    if (!delayedApp) return dispatch(launchShortcut(shortcut));
+    dispatch(inputCleared());
+    dispatch(routeOpened({ name: 'launchCountdown', appId: delayedApp.id, shortcut }));
+  };
+
 /** The one way to open an item: from results, pins, folders, All apps, the vault and Quick Open. */
 export const openItem =
   (item: LibraryItem): AsyncThunk =>
@@ -60,8 +79,8 @@ export const openItem =
         dispatch(routeOpened({ name: 'launchCountdown', appId: item.id }));
         return;
       case 'shortcut':
-        if (await dispatch(openShortcut(item.shortcut))) await dispatch(completeLaunch(item.id));
-        return;
+        if (item.shortcut.type === 'chat') return dispatch(openChatShortcut(item.shortcut));
+        return dispatch(launchShortcut(item.shortcut));
       case 'folder':
         dispatch(inputCleared());
         dispatch(routeOpened({ name: 'folderContent', folderId: item.id }));

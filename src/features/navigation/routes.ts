@@ -1,4 +1,5 @@
 import type { PermissionName } from '../../services/Permissions';
+import type { Shortcut } from '../shortcuts/shortcut';
 
 /** What the passkey screen does once the user has entered or chosen a passkey. */
 export type PasskeyIntent =
@@ -18,8 +19,8 @@ export type ScreenRoute =
   | { name: 'folderAppPicker'; folderId: string }
   | { name: 'folderEditor'; folderId: string }
   | { name: 'folders' }
-  /** With `notificationKey`, the countdown leads to that notification and not to the app's main screen. */
-  | { name: 'launchCountdown'; appId: string; notificationKey?: string }
+  /** With `notificationKey` or `shortcut`, the countdown leads there and not to the app's main screen. */
+  | { name: 'launchCountdown'; appId: string; notificationKey?: string; shortcut?: Shortcut }
   | { name: 'licenses' }
   | { name: 'mediaAppPicker' }
   | { name: 'mediaFilter' }

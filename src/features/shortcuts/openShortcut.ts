@@ -1,6 +1,9 @@
 import { i18n } from '../../i18n/i18n';
+import { PERSONAL_PROFILE_ID } from '../../services/AppCatalog';
 import { getErrorCode, ServiceError } from '../../services/ServiceError';
 import type { AsyncThunk } from '../../store/types';
+import type { AppEntry } from '../apps/appEntry';
+import { selectVisibleApps } from '../apps/appsSelectors';
 import { showToastOnFailure } from '../toast/toastThunks';
 import { selectIsPackageHidden } from '../vault/vaultSlice';
 import { getLinkRouting, type LinkRouting, type LinkType } from './linkHandlers';
@@ -10,6 +13,20 @@ export const findLinkRouting =
   (type: LinkType, link: string): AsyncThunk<LinkRouting> =>
   async (_dispatch, getState, { links }) =>
     getLinkRouting(type, await links.findHandlers(link), selectIsPackageHidden(getState()));
+
+/** An app with a launch delay that the chat `link` may open. Android does not say which it would pick. */
+export const findDelayedChatApp =
+  (link: string): AsyncThunk<AppEntry | undefined> =>
+  async (dispatch, getState) => {
+    const { candidatePackages, canSystemResolve } = await dispatch(findLinkRouting('chat', link));
+    const packageNames = canSystemResolve ? candidatePackages : candidatePackages.slice(0, 1);
+    return selectVisibleApps(getState()).find(
+      ({ profileId, packageName, launchDelaySec }) =>
+        launchDelaySec > 0 &&
+        profileId === PERSONAL_PROFILE_ID &&
+        packageNames.includes(packageName),
+    );
+  };
 
 const openLink =
   (type: LinkType, link: string): AsyncThunk =>

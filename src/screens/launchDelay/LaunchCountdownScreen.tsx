@@ -11,10 +11,11 @@ import { SelfClosingLayer } from '../../components/SelfClosingLayer';
 import { SECOND_MS } from '../../constants/time';
 import { getAppName } from '../../features/apps/appEntry';
 import { selectAppEntry } from '../../features/apps/appsSelectors';
-import { launchApp } from '../../features/library/launchThunks';
+import { launchApp, launchShortcut } from '../../features/library/launchThunks';
 import { selectUsage } from '../../features/library/librarySelectors';
 import { sendNotificationIntent } from '../../features/notifications/notificationsThunks';
 import { selectSettings } from '../../features/settings/settingsSelectors';
+import type { Shortcut } from '../../features/shortcuts/shortcut';
 import { selectNowMs } from '../../features/system/systemSlice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -59,9 +60,15 @@ interface LaunchCountdownScreenProps {
   appId: string;
   /** When set, Open opens this notification of the app. */
   notificationKey?: string;
+  /** When set, Open opens this chat shortcut. */
+  shortcut?: Shortcut;
 }
 
-export function LaunchCountdownScreen({ appId, notificationKey }: LaunchCountdownScreenProps) {
+export function LaunchCountdownScreen({
+  appId,
+  notificationKey,
+  shortcut,
+}: LaunchCountdownScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { close } = useLayer();
@@ -75,7 +82,8 @@ export function LaunchCountdownScreen({ appId, notificationKey }: LaunchCountdow
   const handleOpen = () => {
     // Closed first, so that a second tap cannot launch and count the app again.
     close();
-    void dispatch(notificationKey ? sendNotificationIntent(notificationKey) : launchApp(app));
+    if (notificationKey) void dispatch(sendNotificationIntent(notificationKey));
+    else void dispatch(shortcut ? launchShortcut(shortcut) : launchApp(app));
   };
 
   return (
