@@ -1,12 +1,12 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { persistStore } from 'redux-persist';
 
 import { AppDatabase } from '../database/AppDatabase';
 import { readSystemState } from '../features/system/systemSlice';
 import type { Services } from '../services/Services';
 import { TaskQueue } from '../utils/TaskQueue';
 import { createPersistence } from './createPersistence';
-import { rootReducer } from './rootReducer';
+import { createRootReducer } from './rootReducer';
 import type { AppDispatch, RootState, ThunkContext } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -27,8 +27,7 @@ export function createAppStore(services: Services) {
   };
 
   const store: AppStore = configureStore({
-    // redux-persist's type adds `_persist`, which no selector reads, and rejects a partial preloaded state.
-    reducer: persistReducer(persistence.config, rootReducer) as unknown as typeof rootReducer,
+    reducer: createRootReducer(persistence.config),
     preloadedState: { system: readSystemState(services) },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

@@ -11,7 +11,7 @@ export interface EffectScope {
    * Runs `effect` now and whenever the selected value changes identity. As in React's `useEffect`,
    * a returned function runs before the next run and when the launcher stops.
    */
-  observe: <Value>(
+  observeState: <Value>(
     selector: (state: RootState) => Value,
     effect: (value: Value) => Unsubscribe | void,
   ) => void;
@@ -22,7 +22,7 @@ export function createEffectScope(store: AppStore, services: ThunkContext) {
   const cleanups: Unsubscribe[] = [];
   let isStopped = false;
 
-  const observe: EffectScope['observe'] = (selector, effect) => {
+  const observeState: EffectScope['observeState'] = (selector, effect) => {
     let value = selector(store.getState());
     let cleanup: Unsubscribe | void;
     let isRunning = false;
@@ -55,7 +55,7 @@ export function createEffectScope(store: AppStore, services: ThunkContext) {
     dispatch: store.dispatch,
     getState: () => store.getState(),
     services,
-    observe,
+    observeState,
     addCleanup: (cleanup) => cleanups.push(cleanup),
   };
 

@@ -5,8 +5,8 @@ import { missingSettingsDetected, storageIssueDetected } from '../features/stora
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { logError } from '../utils/logError';
 import { TaskQueue } from '../utils/TaskQueue';
-import { parsePersistedState, PERSISTED_SLICE_NAMES } from './persistedState';
-import type { RootState } from './types';
+import { parsePersistedState } from './persistedState';
+import type { DurableState } from './rootReducer';
 
 export const PERSISTED_STATE_KEY = 'persistedState';
 export const DAMAGED_STATE_KEY = 'persistedState.damaged';
@@ -67,11 +67,10 @@ export function createPersistence(
       }
     });
 
-  const config: PersistConfig<RootState> = {
+  const config: PersistConfig<DurableState> = {
     key: PERSISTED_STATE_KEY,
     keyPrefix: '',
     version: PERSIST_METADATA._persist.version,
-    whitelist: PERSISTED_SLICE_NAMES,
     // The default timeout would start from defaults after a slow read, and then store them.
     timeout: 0,
     getStoredState: readState,

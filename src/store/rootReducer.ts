@@ -1,4 +1,6 @@
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { persistReducer, type PersistConfig, type PersistState } from 'redux-persist';
 
 import { appsSlice } from '../features/apps/appsSlice';
 import { backupSlice } from '../features/backup/backupSlice';
@@ -22,21 +24,24 @@ import { todosSlice } from '../features/todos/todosSlice';
 import { vaultSlice } from '../features/vault/vaultSlice';
 import { widgetsSlice } from '../features/widgets/widgetsSlice';
 
-export const rootReducer = combineSlices(
+const durableReducer = combineSlices(
+  entitlementSlice,
+  onboardingSlice,
+  pomodoroSlice,
+  settingsSlice,
+);
+
+const transientReducer = combineSlices(
   appsSlice,
   backupSlice,
-  entitlementSlice,
   foldersSlice,
   librarySlice,
   mediaSlice,
   navigationSlice,
   notificationsSlice,
-  onboardingSlice,
   paywallSlice,
   permissionsSlice,
-  pomodoroSlice,
   searchSlice,
-  settingsSlice,
   shortcutsSlice,
   storageSlice,
   systemSlice,
@@ -45,3 +50,37 @@ export const rootReducer = combineSlices(
   vaultSlice,
   widgetsSlice,
 );
+
+export type DurableState = ReturnType<typeof durableReducer>;
+export type RootState = DurableState &
+  ReturnType<typeof transientReducer> & { _persist?: PersistState };
+
+/**
+ * redux-persist starts a timer on each change of the state that it wraps, whitelisted or not. It wraps
+ * only the durable slices, so that a key press or a clock tick starts none.
+ */
+export function createRootReducer(
+  config: PersistConfig<DurableState>,
+): Reducer<RootState, UnknownAction, Partial<RootState>> {
+  const persistingReducer = persistReducer(config, durableReducer);
+
+  return (state = {}, action) => {
+    const { entitlement, onboarding, pomodoro, settings, _persist, ...transientState } = state;
+    const durableState = {
+      entitlement,
+      onboarding,
+      pomodoro,
+      settings,
+      ...(_persist && { _persist }),
+    };
+    const nextState = {
+      // Its type requires every slice, although each one takes its initial state when undefined.
+      ...persistingReducer(
+        durableState as Required<Pick<RootState, keyof typeof durableState>>,
+        action,
+      ),
+      ...transientReducer(transientState, action),
+    };
+    return shallowEqual(nextState, state) ? (state as RootState) : nextState;
+  };
+}

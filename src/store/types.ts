@@ -3,9 +3,9 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { AppDatabase } from '../database/AppDatabase';
 import type { Services } from '../services/Services';
 import type { TaskQueue } from '../utils/TaskQueue';
-import type { rootReducer } from './rootReducer';
+import type { RootState } from './rootReducer';
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type { RootState };
 
 export interface ThunkContext extends Services {
   database: AppDatabase;

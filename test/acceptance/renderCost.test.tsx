@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { DISPLAY_SIZES, getSafeAreaMetrics } from '../../dev/phone/display';
@@ -78,6 +78,15 @@ test('an idle Home renders once a minute', async () => {
   for (let step = 0; step < 30; step++) await advanceTime(MINUTE_MS / 10);
 
   expect(handleCommit).toHaveBeenCalledTimes(3);
+});
+
+test('a clock tick starts no timer but that of the next tick', async () => {
+  const { advanceTime } = await renderLauncher();
+  await advanceTime(MINUTE_MS - 1);
+
+  act(() => jest.advanceTimersToNextTimer());
+
+  expect(jest.getTimerCount()).toBe(1);
 });
 
 test('no timer is pending in the background', async () => {
