@@ -6,7 +6,7 @@ import { openPhone } from './preview/openPhone';
 import { prepareLauncher } from './preview/prepareLauncher';
 import { Preview } from './preview/Preview';
 import { parseQueryOptions } from './preview/queryOptions';
-import { keepPhoneSaved, loadSavedPhone } from './preview/savedPhone';
+import { savePhoneOnChange, loadSavedPhone } from './preview/savedPhone';
 import { suppressStrayClicks } from './preview/suppressStrayClicks';
 import { exposeOnWindow } from './preview/windowApi';
 import './preview/preview.css';
@@ -27,7 +27,7 @@ async function startPreview(): Promise<void> {
     <Preview phone={phone} runner={runner} options={options} />,
   );
   await prepareLauncher(phone, runner, options, snapshot !== undefined);
-  if (isPersistent) keepPhoneSaved(phone);
+  if (isPersistent) savePhoneOnChange(phone);
   document.body.classList.add('is-ready');
 }
 

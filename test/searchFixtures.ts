@@ -1,6 +1,6 @@
+import { DAY_MS } from '../src/constants/time';
 import type { SearchItem, SearchOptions } from '../src/features/search/searchIndex';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
 export const SEARCH_OPTIONS: SearchOptions = {
   nowMs: Date.UTC(2026, 0, 1),
   isLearningEnabled: true,

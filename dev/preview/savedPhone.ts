@@ -23,7 +23,7 @@ export function loadSavedPhone(): PhoneSnapshot | undefined {
 const saving = new AbortController();
 
 /** Saves when the page is hidden or unloaded, so that no save competes with a key press. */
-export function keepPhoneSaved(phone: SimulatedPhone): void {
+export function savePhoneOnChange(phone: SimulatedPhone): void {
   function savePhone(): void {
     const { state, databaseBytes } = phone.createSnapshot();
     const saved: SavedPhone = {

@@ -1,9 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { formatPhoneTime } from '../formatPhoneTime';
 import { Actions, Choice, Readout, Section, Toggle, type PhoneSectionProps } from './controls';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const TIME_ZONES = ['Europe/London', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'];
 const LOCALES = ['en-GB', 'en-US', 'de-DE', 'ja-JP', 'ar-EG'];
 

@@ -19,7 +19,7 @@ function openScenario(scenarioName: string): void {
 }
 
 export function ProcessSection({ phone, runner, scenarioName }: ProcessSectionProps) {
-  const restartAfter = (action: () => void) => () => {
+  const createRestartHandler = (action: () => void) => () => {
     action();
     runner.restartLauncher();
   };
@@ -38,9 +38,9 @@ export function ProcessSection({ phone, runner, scenarioName }: ProcessSectionPr
         handlers={{
           'Restart process': runner.restartLauncher,
           'Force stop': phone.forceStop,
-          Reboot: restartAfter(phone.reboot),
+          Reboot: createRestartHandler(phone.reboot),
           'Lock screen': () => phone.screenLock.setLocked(true),
-          'Clear app data': restartAfter(phone.clearAppData),
+          'Clear app data': createRestartHandler(phone.clearAppData),
           'Reset preview': resetSavedPhone,
         }}
       />

@@ -34,11 +34,11 @@ export function KeypadButton({
 }: KeypadButtonProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
-  const pressure = useSharedValue(0);
+  const pressProgress = useSharedValue(0);
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: 1 - pressure.get() * (1 - PRESSED_SCALE) }],
+    transform: [{ scale: 1 - pressProgress.get() * (1 - PRESSED_SCALE) }],
   }));
-  const tintStyle = useAnimatedStyle(() => ({ opacity: Math.max(0, pressure.get()) }));
+  const tintStyle = useAnimatedStyle(() => ({ opacity: Math.max(0, pressProgress.get()) }));
 
   const gesture = useMemo(
     () =>
@@ -49,7 +49,7 @@ export function KeypadButton({
         // Unlike `onBegin`, this also fires for a second finger on the same key.
         .onTouchesDown(() => {
           haptics.playEffect('keyPress');
-          pressure.set(1);
+          pressProgress.set(1);
           onPress();
         })
         .onStart(() => {
@@ -57,8 +57,8 @@ export function KeypadButton({
           longPress.onLongPress();
           haptics.playEffect('longPress');
         })
-        .onFinalize(() => pressure.set(withSpring(0, PRESS_SPRING))),
-    [haptics, isDisabled, longPress, onPress, pressure],
+        .onFinalize(() => pressProgress.set(withSpring(0, PRESS_SPRING))),
+    [haptics, isDisabled, longPress, onPress, pressProgress],
   );
 
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {

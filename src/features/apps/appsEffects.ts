@@ -6,7 +6,7 @@ import { applyPackageEvent, scanApps } from './catalogThunks';
 
 /** Resolves when the first scan is done. */
 export function startAppCatalog(scope: EffectScope): Promise<void> {
-  const { dispatch, getState, services, observe, addCleanup } = scope;
+  const { dispatch, getState, services, observeState, addCleanup } = scope;
   // In order, so that a slow scan cannot overwrite the result of a later event.
   const catalogQueue = new TaskQueue();
   const enqueueScan = () => catalogQueue.run(() => dispatch(scanApps()));
@@ -16,7 +16,7 @@ export function startAppCatalog(scope: EffectScope): Promise<void> {
       (event) => void catalogQueue.run(() => dispatch(applyPackageEvent(event))),
     ),
   );
-  observe(selectIsForeground, (isForeground) => {
+  observeState(selectIsForeground, (isForeground) => {
     if (isForeground && selectScanStatus(getState()) === 'failed') void enqueueScan();
   });
   return enqueueScan();

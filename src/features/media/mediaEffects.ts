@@ -57,23 +57,23 @@ function selectDisplayedOffer(state: RootState): string | undefined {
 }
 
 export function startMedia(scope: EffectScope): void {
-  const { dispatch, observe } = scope;
+  const { dispatch, observeState } = scope;
 
-  observe(selectShouldSubscribeToListener, (shouldSubscribe) =>
+  observeState(selectShouldSubscribeToListener, (shouldSubscribe) =>
     shouldSubscribe ? subscribeToSessions(scope) : undefined,
   );
-  observe(selectHasNotificationAccess, (hasAccess) => {
+  observeState(selectHasNotificationAccess, (hasAccess) => {
     if (!hasAccess) dispatch(sessionsChanged([]));
   });
   // A resume runs this again, which retries a lookup that failed while the phone was offline.
-  observe(
+  observeState(
     (state) => (selectIsForeground(state) ? selectTrackKey(state) : null),
     (trackKey) => (trackKey ? loadLyrics(scope, trackKey) : undefined),
   );
 
   // An offer that was on screen and went unanswered is not made again.
   let previousOffer: string | undefined;
-  observe(selectDisplayedOffer, (offer) => {
+  observeState(selectDisplayedOffer, (offer) => {
     if (previousOffer) dispatch(mediaOfferEnded(previousOffer));
     previousOffer = offer;
   });

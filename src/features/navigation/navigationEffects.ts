@@ -9,20 +9,25 @@ import { goBack } from './navigationThunks';
 const selectIsSecureRouteOpen = (state: RootState) =>
   selectIsRouteOpen(state, 'vault') || selectIsRouteOpen(state, 'passkey');
 
-export function startNavigation({ dispatch, services, observe, addCleanup }: EffectScope): void {
+export function startNavigation({
+  dispatch,
+  services,
+  observeState,
+  addCleanup,
+}: EffectScope): void {
   const { launcherWindow } = services;
   addCleanup(launcherWindow.subscribeToHomePress(() => dispatch(homePressed())));
   addCleanup(launcherWindow.subscribeToBackPress(() => dispatch(goBack())));
 
   // Before the new layer renders, so that its own input can take the focus.
-  observe(
+  observeState(
     (state) => selectTopLayer(state)?.key,
     () => Keyboard.dismiss(),
   );
 
   // Android takes the Recents snapshot after the pause, when the vault's last frame may still be
   // on screen. The flag is therefore cleared only in the foreground.
-  observe(
+  observeState(
     (state) => {
       if (selectIsSecureRouteOpen(state)) return true;
       return state.system.isForeground ? false : null;
@@ -31,7 +36,7 @@ export function startNavigation({ dispatch, services, observe, addCleanup }: Eff
       if (isSecure !== null) launcherWindow.setSecure(isSecure);
     },
   );
-  observe(
+  observeState(
     (state) => selectIsRouteOpen(state, 'pomodoro'),
     (isDeskClockOpen) => launcherWindow.setLandscapeAllowed(isDeskClockOpen),
   );

@@ -34,16 +34,16 @@ function subscribeToNotifications({ dispatch, getState, services }: EffectScope)
 }
 
 export function startNotifications(scope: EffectScope): void {
-  const { dispatch, services, observe } = scope;
+  const { dispatch, services, observeState } = scope;
 
-  observe(selectShouldSubscribeToListener, (shouldSubscribe) =>
+  observeState(selectShouldSubscribeToListener, (shouldSubscribe) =>
     shouldSubscribe ? subscribeToNotifications(scope) : undefined,
   );
-  observe(selectHasNotificationAccess, (hasAccess) => {
+  observeState(selectHasNotificationAccess, (hasAccess) => {
     if (!hasAccess) dispatch(listenerDisconnected());
   });
   // The service is bound or unbound when access changes, also with the launcher on screen.
-  observe(selectIsForeground, (isForeground) => {
+  observeState(selectIsForeground, (isForeground) => {
     if (!isForeground) return undefined;
     return services.notificationListener.subscribe(({ type }) => {
       if (type === 'invalidated') void dispatch(refreshPermissions());

@@ -38,7 +38,7 @@ const selectPhaseTimerInputs = createAppSelector(
     isForeground && isRunning(session) ? { endsAt: session.endsAt } : null,
 );
 
-function startAlertScheduling({ dispatch, getState, services, observe }: EffectScope): void {
+function startAlertScheduling({ dispatch, getState, services, observeState }: EffectScope): void {
   const { clock, timerAlerts } = services;
   let scheduledCycleEndsAt: number | null = null;
   let hasLastUpdateFailed = false;
@@ -59,7 +59,7 @@ function startAlertScheduling({ dispatch, getState, services, observe }: EffectS
     }
   };
 
-  observe(selectScheduleInputs, ({ cycleEndsAt }) => {
+  observeState(selectScheduleInputs, ({ cycleEndsAt }) => {
     // The alert of the long break's end may still be due, and it removes the countdown itself.
     const hasCycleCompleted =
       cycleEndsAt === null &&
@@ -68,22 +68,22 @@ function startAlertScheduling({ dispatch, getState, services, observe }: EffectS
     scheduledCycleEndsAt = cycleEndsAt;
     if (!hasCycleCompleted) void updateAlerts();
   });
-  observe(selectNowMs, () => {
+  observeState(selectNowMs, () => {
     if (hasLastUpdateFailed) void updateAlerts();
   });
 }
 
 export function startPomodoro(scope: EffectScope): void {
-  const { dispatch, services, observe } = scope;
+  const { dispatch, services, observeState } = scope;
   // Passes the phases that ended while the process was dead.
   dispatch(refreshClock());
 
   startAlertScheduling(scope);
-  observe(selectPhaseTimerInputs, (inputs) => {
+  observeState(selectPhaseTimerInputs, (inputs) => {
     if (!inputs) return undefined;
     return startTimer(inputs.endsAt - services.clock.getNowMs(), () => dispatch(refreshClock()));
   });
-  observe(selectIsFocusRunning, (isFocusRunning) =>
+  observeState(selectIsFocusRunning, (isFocusRunning) =>
     services.launcherWindow.setKeepScreenOn(isFocusRunning),
   );
 }

@@ -10,14 +10,20 @@ import { checkEntitlement } from './premiumThunks';
 const selectForegroundNowMs = (state: RootState) =>
   selectIsForeground(state) ? selectNowMs(state) : null;
 
-export function startPremium({ dispatch, getState, services, observe, addCleanup }: EffectScope) {
+export function startPremium({
+  dispatch,
+  getState,
+  services,
+  observeState,
+  addCleanup,
+}: EffectScope) {
   // A payment is completed outside the launcher, so each resume may find it settled.
-  observe(selectIsForeground, (isForeground) => {
+  observeState(selectIsForeground, (isForeground) => {
     if (isForeground && selectEntitlement(getState()).unsettledPurchase) {
       void dispatch(checkEntitlement());
     }
   });
-  observe(selectForegroundNowMs, (nowMs) => {
+  observeState(selectForegroundNowMs, (nowMs) => {
     const attemptedAt = selectPaywall(getState()).latestCheck?.startedAt ?? null;
     if (nowMs !== null && isCheckDue(selectEntitlement(getState()), attemptedAt, nowMs)) {
       void dispatch(checkEntitlement());

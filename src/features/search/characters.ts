@@ -6,7 +6,7 @@ export type CharacterKind =
   'lowercase' | 'uppercase' | 'caseless' | 'han' | 'digit' | 'joiner' | 'separator';
 
 /** One code point of a label together with its combining marks. */
-export interface LabelCharacter {
+interface LabelCharacter {
   kind: CharacterKind;
   /** Lower-case ASCII letters and digits. Empty for joiners, separators and silent letters. */
   ascii: string;

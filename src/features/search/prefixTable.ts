@@ -4,7 +4,7 @@ import type { EncodedLabel } from './t9';
 const MAX_PREFIX_LENGTH = 4;
 
 /** The digit strings that find one item: an input matches when it is a prefix of one of them. */
-export interface ItemCodes {
+interface ItemCodes {
   itemIndex: number;
   /** The code of each of the item's labels. */
   labelCodes: readonly string[];

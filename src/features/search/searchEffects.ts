@@ -1,9 +1,9 @@
+import { createAppSelector } from '../../store/createAppSelector';
 import type { EffectScope } from '../../store/createEffectScope';
 import { startTimer } from '../../utils/startTimer';
 import { selectPins, selectUsageById, selectVisibleItems } from '../library/librarySelectors';
 import { selectIsFocusRunning } from '../pomodoro/pomodoroSlice';
 import { selectIsForeground } from '../system/systemSlice';
-import { createAppSelector } from '../../store/createAppSelector';
 import { selectDigits, selectQuickOpenItem, selectSearchIndex } from './searchSelectors';
 import { inputCleared } from './searchSlice';
 import { submitInput } from './searchThunks';
@@ -17,20 +17,20 @@ const selectIndexInputs = createAppSelector(
   (items, usageById, pins, isForeground) => (isForeground ? [items, usageById, pins] : null),
 );
 
-export function startSearch({ dispatch, getState, observe }: EffectScope): void {
+export function startSearch({ dispatch, getState, observeState }: EffectScope): void {
   // The digits are the observed value, so that each further key restarts the delay.
-  observe(
+  observeState(
     (state) => (selectQuickOpenItem(state) ? selectDigits(state) : null),
     (digits) =>
       digits ? startTimer(QUICK_OPEN_DELAY_MS, () => dispatch(submitInput())) : undefined,
   );
 
   // Builds the index ahead of the first key press.
-  observe(selectIndexInputs, (inputs) =>
+  observeState(selectIndexInputs, (inputs) =>
     inputs ? startTimer(INDEX_BUILD_DELAY_MS, () => selectSearchIndex(getState())) : undefined,
   );
 
-  observe(selectIsFocusRunning, (isFocusRunning) => {
+  observeState(selectIsFocusRunning, (isFocusRunning) => {
     if (isFocusRunning) dispatch(inputCleared());
   });
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { DAY_MS, SEARCH_OPTIONS } from '../../../test/searchFixtures';
+import { SEARCH_OPTIONS } from '../../../test/searchFixtures';
+import { DAY_MS } from '../../constants/time';
 import { splitLabelByMatch } from './highlight';
 import { createSearchIndex, searchItems, type SearchItem, type SearchOptions } from './searchIndex';
 import { findShortestDigits } from './shortestDigits';

@@ -21,7 +21,7 @@ interface IndexedItem extends SearchItem {
   libraryItem: LibraryItem;
 }
 
-export type LibraryIndex = SearchIndex<IndexedItem>;
+type LibraryIndex = SearchIndex<IndexedItem>;
 
 export const selectDigits = (state: RootState) => state.search.digits;
 export const selectHasInput = (state: RootState) => selectDigits(state) !== '';

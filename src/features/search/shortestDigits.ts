@@ -7,7 +7,7 @@ import {
   type SearchOptions,
 } from './searchIndex';
 
-export interface ShortestDigits {
+interface ShortestDigits {
   digits: string;
   isFirst: boolean;
 }

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
-import { compareLabels, getSortKey, getT9Code } from './t9';
+import { compareEncodedLabels, encodeLabel, getSortKey, getT9Code } from './t9';
+
+const compareLabels = (first: string, second: string) =>
+  compareEncodedLabels(encodeLabel(first), encodeLabel(second));
 
 describe('getT9Code', () => {
   it.each([
@@ -55,7 +58,7 @@ describe('getSortKey', () => {
   });
 });
 
-describe('compareLabels', () => {
+describe('compareEncodedLabels', () => {
   it('sorts all scripts and cases into one alphabet', () => {
     const expected = ['1Password', 'Échecs', 'eDarts', 'Files', 'Почта', '微信', 'Zoom'];
     expect([...expected].reverse().sort(compareLabels)).toEqual(expected);

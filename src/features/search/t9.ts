@@ -93,8 +93,3 @@ export function compareStrings(a: string, b: string): number {
 export function compareEncodedLabels(a: EncodedLabel, b: EncodedLabel): number {
   return compareStrings(a.sortKey, b.sortKey) || compareStrings(a.label, b.label);
 }
-
-/** Alphabetical order. Encodes both labels, so a long list should be sorted by `getSortKey`. */
-export function compareLabels(a: string, b: string): number {
-  return compareEncodedLabels(encodeLabel(a), encodeLabel(b));
-}

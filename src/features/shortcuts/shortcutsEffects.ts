@@ -55,15 +55,15 @@ function resolveTargets<Value>(
   );
 }
 
-export function startShortcuts({ dispatch, services, observe }: EffectScope): void {
-  observe(selectChatLinks, (links) =>
+export function startShortcuts({ dispatch, services, observeState }: EffectScope): void {
+  observeState(selectChatLinks, (links) =>
     resolveTargets(
       links,
       (link) => services.links.findHandlers(link),
       (handlers) => dispatch(linksResolved(handlers)),
     ),
   );
-  observe(selectPhoneNumbers, (phoneNumbers) =>
+  observeState(selectPhoneNumbers, (phoneNumbers) =>
     resolveTargets(
       phoneNumbers,
       (phoneNumber) => services.contacts.findPhotoUri(phoneNumber),

@@ -31,12 +31,17 @@ const retryFailedWrites =
     await dispatch(finishPendingRestore());
   };
 
-export function startPersistence({ dispatch, getState, services, observe }: EffectScope): void {
+export function startPersistence({
+  dispatch,
+  getState,
+  services,
+  observeState,
+}: EffectScope): void {
   dispatch(detectLostSettings());
   // redux-persist writes from a timer, and Android suspends timers while the launcher is paused.
-  observe(selectPersistedSlices, () => void services.flushPersistedState());
+  observeState(selectPersistedSlices, () => void services.flushPersistedState());
   // Space is freed in other apps, so a return to the launcher is the time to retry.
-  observe(selectIsForeground, (isForeground) => {
+  observeState(selectIsForeground, (isForeground) => {
     if (isForeground && getState().storage.hasFailedWrite) {
       runDetached('Retrying failed writes', dispatch(retryFailedWrites()));
     }

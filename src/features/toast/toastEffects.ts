@@ -6,8 +6,8 @@ import { selectToast, toastDismissed } from './toastSlice';
 const TOAST_DURATION_MS = 3500;
 const UNDO_DURATION_MS = 6000;
 
-export function startToasts({ dispatch, observe }: EffectScope): void {
-  observe(
+export function startToasts({ dispatch, observeState }: EffectScope): void {
+  observeState(
     (state) => (selectIsForeground(state) ? selectToast(state) : null),
     (toast) => {
       if (!toast) return undefined;

@@ -35,14 +35,14 @@ async function releaseOrphanedIds({ dispatch, getState, services }: EffectScope)
 }
 
 export function startWidgets(scope: EffectScope): void {
-  const { dispatch, services, observe } = scope;
+  const { dispatch, services, observeState } = scope;
   const { widgetHost } = services;
 
   runDetached('Releasing orphaned widget ids', releaseOrphanedIds(scope));
-  observe(selectIsWidgetCenterVisible, (isVisible) =>
+  observeState(selectIsWidgetCenterVisible, (isVisible) =>
     runDetached('Setting widget updates', widgetHost.setListening(isVisible)),
   );
-  observe(selectWidgetsToCheck, (widgets) =>
+  observeState(selectWidgetsToCheck, (widgets) =>
     widgets?.forEach((widget) => void dispatch(checkWidgetBinding(widget))),
   );
 }
