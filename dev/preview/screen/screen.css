@@ -48,9 +48,8 @@
   opacity: 1;
 }
 
-/* Android composites the wallpaper as its own surface, and records each view's drawing separately. */
-.wallpaper,
-#app [data-testid='keypad'] {
+/* Android draws these separately from the results. In the scaled frame, such a layer would blur. */
+.preview:not(.is-framed) :is(.wallpaper, [data-testid='keypad']) {
   will-change: transform;
 }
 
