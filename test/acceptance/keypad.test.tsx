@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/constants/time';
 import { renderLauncher } from '../renderLauncher';
@@ -55,6 +55,22 @@ describe('typing', () => {
     await pressDigits('3');
 
     expect(getResultLabels()).toHaveLength(10);
+  });
+
+  test('digits that are typed again after scrolling list their first result', async () => {
+    const apps = Array.from({ length: 60 }, (_, index) => ({ name: `Notes ${index + 10}` }));
+    const { pressDigits, pressHome, runAction, getResultLabels } = await renderLauncher({ apps });
+    await pressDigits('6683');
+    const scrollEvent = { nativeEvent: { contentOffset: { y: 2000 } } };
+    await runAction(() =>
+      fireEvent.scroll(screen.getByRole('button', { name: 'Notes 10' }), scrollEvent),
+    );
+    expect(getResultLabels()).not.toContain('Notes 10');
+    await pressHome();
+
+    await pressDigits('6683');
+
+    expect(getResultLabels()[0]).toBe('Notes 10');
   });
 
   test('hardware keys that arrive within one frame are all typed', async () => {

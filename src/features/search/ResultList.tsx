@@ -34,15 +34,18 @@ export function ResultList({ digits, results, handlers }: ResultListProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   // Null while the list for these digits has not been scrolled.
   const [scroll, setScroll] = useState<{ digits: string; topIndex: number } | null>(null);
-  const topIndex = scroll?.digits === digits ? scroll.topIndex : null;
-  const isOffsetStale = scroll !== null && topIndex === null;
+  if (scroll && scroll.digits !== digits) setScroll(null);
+  const topIndex = scroll?.topIndex ?? null;
+  const isScrolledRef = useRef(false);
 
   useLayoutEffect(() => {
-    if (isOffsetStale) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isOffsetStale]);
+    if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    isScrolledRef.current = false;
+  }, [digits]);
 
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const offset = nativeEvent.contentOffset.y;
+    isScrolledRef.current = offset > 0;
     const index = Math.floor(offset / rowHeight);
     if (offset <= 0) setScroll(null);
     else if (index !== topIndex) setScroll({ digits, topIndex: index });
