@@ -30,7 +30,10 @@ type PlayOffersResponse = { responseCode: number; offers: PlayOffer[] };
 export interface Spec extends TurboModule {
   queryOffers(productId: string, productType: PlayProductType): Promise<PlayOffersResponse>;
   queryPurchases(productType: PlayProductType): Promise<PlayPurchasesResponse>;
-  /** Requires a preceding `queryOffers` for `productId`. Resolves when Play's sheet closes. */
+  /**
+   * Requires a preceding `queryOffers` for `productId`. Resolves when Play's sheet closes, with
+   * `USER_CANCELED` if Play reports no result.
+   */
   launchPurchaseFlow(productId: string, offerToken: string | null): Promise<PlayPurchasesResponse>;
   acknowledgePurchase(purchaseToken: string): Promise<number>;
   /** A purchase changed outside `launchPurchaseFlow`. */

@@ -8,7 +8,12 @@ import {
 } from '../../services/Billing';
 import type { PlayOffer, PlayProductType, PlayPurchase, Spec } from '../../specs/NativePlayBilling';
 import { callNative } from '../callNative';
-import { createUnavailableError, isTransientFailure, RESPONSE_CODES } from './responseCodes';
+import {
+  createUnavailableError,
+  isTransientFailure,
+  mayHavePurchased,
+  RESPONSE_CODES,
+} from './responseCodes';
 
 export type PlayStore = Omit<Spec, 'getConstants'>;
 
@@ -101,18 +106,16 @@ async function purchaseProduct(store: PlayStore, productId: ProductId): Promise<
   if (!offer) return { status: 'refused' };
 
   const { responseCode, purchases } = await store.launchPurchaseFlow(productId, offer.offerToken);
-  if (responseCode === RESPONSE_CODES.USER_CANCELED) return { status: 'cancelled' };
   if (isTransientFailure(responseCode))
     throw createUnavailableError('launchPurchaseFlow', responseCode);
-  if (responseCode !== RESPONSE_CODES.OK && responseCode !== RESPONSE_CODES.ITEM_ALREADY_OWNED) {
-    return { status: 'refused' };
-  }
+  if (!mayHavePurchased(responseCode)) return { status: 'refused' };
 
   const entitlement = await readEntitlement(store, purchases);
   const isListed = [...entitlement.purchasedProductIds, ...entitlement.pendingProductIds].includes(
     productId,
   );
-  return isListed ? { status: 'completed', entitlement } : { status: 'refused' };
+  if (isListed) return { status: 'completed', entitlement };
+  return { status: responseCode === RESPONSE_CODES.USER_CANCELED ? 'cancelled' : 'refused' };
 }
 
 /** `loadStore` is called at the first request. Play reports no purchase before then. */

@@ -24,6 +24,17 @@ const TRANSIENT_RESPONSE_CODES: readonly number[] = [
   RESPONSE_CODES.NETWORK_ERROR,
 ];
 
+/** Play also reports `USER_CANCELED` when its sheet is closed during or after the payment. */
+const POSSIBLE_PURCHASE_RESPONSE_CODES: readonly number[] = [
+  RESPONSE_CODES.OK,
+  RESPONSE_CODES.ITEM_ALREADY_OWNED,
+  RESPONSE_CODES.USER_CANCELED,
+];
+
+export function mayHavePurchased(responseCode: number): boolean {
+  return POSSIBLE_PURCHASE_RESPONSE_CODES.includes(responseCode);
+}
+
 export function isTransientFailure(responseCode: number): boolean {
   return TRANSIENT_RESPONSE_CODES.includes(responseCode);
 }
