@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { type AxiosProgressEvent } from 'axios';
 import { z } from 'zod';
 
 import { SECOND_MS } from '../constants/time';
@@ -21,6 +21,15 @@ const missSchema = z.object({ name: z.literal('TrackNotFound') });
 function getDurationSec(durationMs: number | null): number | undefined {
   const durationSec = Math.round((durationMs ?? 0) / SECOND_MS);
   return durationSec >= 1 && durationSec <= MAX_DURATION_SEC ? durationSec : undefined;
+}
+
+/**
+ * React Native never advances `loaded` for a text response, but appends each chunk to
+ * `responseText`, whose length is a lower bound of the size.
+ */
+function getReceivedByteCount({ loaded, event }: AxiosProgressEvent): number {
+  const request = (event as { target?: XMLHttpRequest } | undefined)?.target;
+  return Math.max(loaded, request?.responseText.length ?? 0);
 }
 
 function createOversizeError(): ServiceError {
@@ -53,8 +62,8 @@ export function createHttpLyricsSource(serverUrl: string, appVersion: string): L
         validateStatus: () => true,
         // axios ignores `maxContentLength` on the phone, so an oversized download is aborted here.
         signal: controller.signal,
-        onDownloadProgress: ({ loaded }) => {
-          if (loaded > MAX_REPLY_BYTES) controller.abort();
+        onDownloadProgress: (progress) => {
+          if (getReceivedByteCount(progress) > MAX_REPLY_BYTES) controller.abort();
         },
       });
 
