@@ -6,7 +6,7 @@ interface InertViewProps extends ViewProps {
 
 /** Keeps its children mounted, but out of reach of touch, focus and TalkBack while `isInert`. */
 export function InertView({ isInert, style, ...viewProps }: InertViewProps) {
-  // React Native's types lack `inert`, which is what removes keyboard focus in a browser.
+  // Keyboard focus is removed by FocusFilterLayout.kt on Android, and by `inert` in a browser.
   const inertProps = { 'aria-hidden': isInert, inert: isInert };
   return (
     <View
