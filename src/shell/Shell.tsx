@@ -36,6 +36,13 @@ export function Shell() {
       <LayerHost layerKey={BASE_LAYER_KEY}>
         {isOnboarding ? <OnboardingScreen /> : <HomeScreen />}
       </LayerHost>
+      {/* The keyboard reports its height before it has slid in, which would uncover Home. */}
+      <View
+        style={[
+          styles.keyboardBackdrop,
+          { height: keyboardHeight, backgroundColor: theme.colors.background },
+        ]}
+      />
       {/* An edge-to-edge window is not resized for the soft keyboard. */}
       <View style={[StyleSheet.absoluteFill, styles.overlay, { bottom: keyboardHeight }]}>
         {layers.map(({ key, route }) => (
@@ -48,5 +55,6 @@ export function Shell() {
 }
 
 const styles = StyleSheet.create({
+  keyboardBackdrop: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   overlay: { pointerEvents: 'box-none' },
 });
