@@ -5,8 +5,7 @@ import { missingSettingsDetected, storageIssueDetected } from '../features/stora
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { logError } from '../utils/logError';
 import { TaskQueue } from '../utils/TaskQueue';
-import { parsePersistedState } from './persistedState';
-import type { DurableState } from './rootReducer';
+import { parsePersistedState, type PersistedState } from './persistedState';
 
 export const PERSISTED_STATE_KEY = 'persistedState';
 export const DAMAGED_STATE_KEY = 'persistedState.damaged';
@@ -67,7 +66,7 @@ export function createPersistence(
       }
     });
 
-  const config: PersistConfig<DurableState> = {
+  const config: PersistConfig<PersistedState> = {
     key: PERSISTED_STATE_KEY,
     keyPrefix: '',
     version: PERSIST_METADATA._persist.version,

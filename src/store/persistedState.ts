@@ -1,23 +1,28 @@
+import { combineSlices } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { onboardingSchema } from '../features/onboarding/onboardingSlice';
+import { onboardingSchema, onboardingSlice } from '../features/onboarding/onboardingSlice';
 import { pomodoroStateSchema } from '../features/pomodoro/pomodoroSchemas';
 import { pomodoroSlice } from '../features/pomodoro/pomodoroSlice';
 import { entitlementSchema, FREE_ENTITLEMENT } from '../features/premium/entitlement';
+import { entitlementSlice } from '../features/premium/entitlementSlice';
 import { DEFAULT_SETTINGS, settingsSchema } from '../features/settings/settingsSchema';
+import { settingsSlice } from '../features/settings/settingsSlice';
 import { parseJson } from '../utils/parseJson';
 
-const PERSISTED_SLICES = {
-  settings: { schema: settingsSchema, defaults: DEFAULT_SETTINGS },
-  entitlement: { schema: entitlementSchema, defaults: FREE_ENTITLEMENT },
-  pomodoro: { schema: pomodoroStateSchema, defaults: pomodoroSlice.getInitialState() },
+const PERSISTED_SLICES = [
+  { slice: settingsSlice, schema: settingsSchema, defaults: DEFAULT_SETTINGS },
+  { slice: entitlementSlice, schema: entitlementSchema, defaults: FREE_ENTITLEMENT },
+  { slice: pomodoroSlice, schema: pomodoroStateSchema, defaults: pomodoroSlice.getInitialState() },
   // Stored text means that this is not the first run, so a damaged step does not restart onboarding.
-  onboarding: { schema: onboardingSchema, defaults: { step: null } },
-};
+  { slice: onboardingSlice, schema: onboardingSchema, defaults: { step: null } },
+];
 
-export const PERSISTED_SLICE_NAMES = Object.keys(
-  PERSISTED_SLICES,
-) as (keyof typeof PERSISTED_SLICES)[];
+export const PERSISTED_SLICE_NAMES = PERSISTED_SLICES.map(({ slice }) => slice.name);
+
+export const persistedSlicesReducer = combineSlices(...PERSISTED_SLICES.map(({ slice }) => slice));
+
+export type PersistedState = ReturnType<typeof persistedSlicesReducer>;
 
 const objectSchema = z.record(z.string(), z.unknown());
 type Fields = z.infer<typeof objectSchema>;
@@ -53,7 +58,7 @@ export function parsePersistedState(text: string) {
 
   const storedSlices = parseObject(parseJson(text));
   const state = Object.fromEntries(
-    Object.entries(PERSISTED_SLICES).map(([name, { schema, defaults }]) => {
+    PERSISTED_SLICES.map(({ slice: { name }, schema, defaults }) => {
       const { [name]: json = '{}' } = storedSlices;
       const storedFields = parseObject(typeof json === 'string' ? parseJson(json) : undefined);
       return [name, parseFields(storedFields, schema, defaults)];

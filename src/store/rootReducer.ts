@@ -9,13 +9,9 @@ import { librarySlice } from '../features/library/librarySlice';
 import { mediaSlice } from '../features/media/mediaSlice';
 import { navigationSlice } from '../features/navigation/navigationSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
-import { onboardingSlice } from '../features/onboarding/onboardingSlice';
 import { permissionsSlice } from '../features/permissions/permissionsSlice';
-import { pomodoroSlice } from '../features/pomodoro/pomodoroSlice';
-import { entitlementSlice } from '../features/premium/entitlementSlice';
 import { paywallSlice } from '../features/premium/paywallSlice';
 import { searchSlice } from '../features/search/searchSlice';
-import { settingsSlice } from '../features/settings/settingsSlice';
 import { shortcutsSlice } from '../features/shortcuts/shortcutsSlice';
 import { storageSlice } from '../features/storage/storageSlice';
 import { systemSlice } from '../features/system/systemSlice';
@@ -23,13 +19,11 @@ import { toastSlice } from '../features/toast/toastSlice';
 import { todosSlice } from '../features/todos/todosSlice';
 import { vaultSlice } from '../features/vault/vaultSlice';
 import { widgetsSlice } from '../features/widgets/widgetsSlice';
-
-const durableReducer = combineSlices(
-  entitlementSlice,
-  onboardingSlice,
-  pomodoroSlice,
-  settingsSlice,
-);
+import {
+  PERSISTED_SLICE_NAMES,
+  persistedSlicesReducer,
+  type PersistedState,
+} from './persistedState';
 
 const transientReducer = combineSlices(
   appsSlice,
@@ -51,34 +45,33 @@ const transientReducer = combineSlices(
   widgetsSlice,
 );
 
-export type DurableState = ReturnType<typeof durableReducer>;
-export type RootState = DurableState &
+export type RootState = PersistedState &
   ReturnType<typeof transientReducer> & { _persist?: PersistState };
+
+const PERSISTED_KEYS = new Set<string>([...PERSISTED_SLICE_NAMES, '_persist']);
+
+function splitState(state: Partial<RootState>) {
+  const entries = Object.entries(state);
+  return {
+    persistedState: Object.fromEntries(entries.filter(([key]) => PERSISTED_KEYS.has(key))),
+    transientState: Object.fromEntries(entries.filter(([key]) => !PERSISTED_KEYS.has(key))),
+  };
+}
 
 /**
  * redux-persist starts a timer on each change of the state that it wraps, whitelisted or not. It wraps
- * only the durable slices, so that a key press or a clock tick starts none.
+ * only the persisted slices, so that a key press or a clock tick starts none.
  */
 export function createRootReducer(
-  config: PersistConfig<DurableState>,
+  config: PersistConfig<PersistedState>,
 ): Reducer<RootState, UnknownAction, Partial<RootState>> {
-  const persistingReducer = persistReducer(config, durableReducer);
+  const persistingReducer = persistReducer(config, persistedSlicesReducer);
 
   return (state = {}, action) => {
-    const { entitlement, onboarding, pomodoro, settings, _persist, ...transientState } = state;
-    const durableState = {
-      entitlement,
-      onboarding,
-      pomodoro,
-      settings,
-      ...(_persist && { _persist }),
-    };
+    const { persistedState, transientState } = splitState(state);
     const nextState = {
       // Its type requires every slice, although each one takes its initial state when undefined.
-      ...persistingReducer(
-        durableState as Required<Pick<RootState, keyof typeof durableState>>,
-        action,
-      ),
+      ...persistingReducer(persistedState as Required<RootState>, action),
       ...transientReducer(transientState, action),
     };
     return shallowEqual(nextState, state) ? (state as RootState) : nextState;
