@@ -113,6 +113,17 @@ test('a database that a write finds corrupt is kept, and rebuilt with nothing lo
   expect(selectStorageIssues(app.getState())).toEqual([]);
 });
 
+test('the user is told when a kill interrupts the rebuild of a corrupt database', async () => {
+  const app = await startWithHiddenDiary();
+  app.phone.database.corruptFile();
+  app.phone.disk.killAtWrite(2);
+  await app.runAction(() => app.dispatch(createFolder('Games')));
+
+  await app.restartProcess();
+
+  expect(selectStorageIssues(app.getState())).toEqual(['databaseDamaged']);
+});
+
 test('damaged settings are not overwritten until their copy is stored', async () => {
   const { phone, restartProcess } = await startWithHiddenDiary();
   phone.keyValueStorage.setValue(PERSISTED_STATE_KEY, '{"settings":');

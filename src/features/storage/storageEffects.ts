@@ -5,7 +5,7 @@ import type { AppThunk, AsyncThunk, RootState } from '../../store/types';
 import { runDetached } from '../../utils/logError';
 import { selectAppEntries } from '../apps/appsSelectors';
 import { finishPendingRestore } from '../backup/restoreThunks';
-import { onboardingSkipped } from '../onboarding/onboardingSlice';
+import { onboardingSkipped, selectIsOnboarding } from '../onboarding/onboardingSlice';
 import { selectIsForeground } from '../system/systemSlice';
 import { failedWritesRetried, storageIssueDetected } from './storageSlice';
 
@@ -20,6 +20,17 @@ const detectLostSettings = (): AppThunk => (dispatch, getState) => {
   dispatch(onboardingSkipped());
   dispatch(storageIssueDetected('settingsLost'));
 };
+
+/** A kill while a corrupt database is being replaced leaves an empty one beside intact settings. */
+const detectLostDatabase =
+  (): AppThunk =>
+  (dispatch, getState, { database }) => {
+    const state = getState();
+    const wasSetUp = !state.storage.wereSettingsMissing && !selectIsOnboarding(state);
+    if (wasSetUp && database.isOpen && selectAppEntries(state).length === 0) {
+      dispatch(storageIssueDetected('databaseDamaged'));
+    }
+  };
 
 const retryFailedWrites =
   (): AsyncThunk =>
@@ -38,6 +49,7 @@ export function startPersistence({
   observeState,
 }: EffectScope): void {
   dispatch(detectLostSettings());
+  dispatch(detectLostDatabase());
   // redux-persist writes from a timer, and Android suspends timers while the launcher is paused.
   observeState(selectPersistedSlices, () => void services.flushPersistedState());
   // Space is freed in other apps, so a return to the launcher is the time to retry.
