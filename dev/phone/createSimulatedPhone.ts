@@ -66,7 +66,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions = {}) {
   const billing = createFakeBilling(context, foreground);
   const clock = createFakeSystemClock(context, foreground, options);
   const permissions = createFakePermissions(context, dialogs, options.grants);
-  const contacts = createFakeContacts(context, permissions, dialogs);
+  const contacts = createFakeContacts(permissions, dialogs);
   const database = createFakeDatabaseFile(context, disk, {
     fileBytes: options.snapshot?.databaseBytes,
     sqlWasmUrl: options.sqlWasmUrl,
@@ -103,7 +103,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions = {}) {
       appearance: bindSyncService(appearance.service),
       billing: bindAsyncService('billing', billing.service),
       clock: bindSyncService(clock.service),
-      contacts: bindAsyncService('contacts', contacts.service),
+      contacts: bindAsyncService('contacts', contacts),
       createLyricsSource: (serverUrl) =>
         bindAsyncService('lyricsSource', lyrics.createSource(serverUrl)),
       databaseFile: bindAsyncService('databaseFile', {
@@ -184,7 +184,6 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions = {}) {
     appearance: appearance.controls,
     billing: billing.controls,
     clock: clock.controls,
-    contacts: contacts.controls,
     database: database.controls,
     dialogs: dialogs.controls,
     disk: disk.controls,

@@ -1,5 +1,6 @@
 import { icons } from 'lucide';
 import { createElement } from 'react';
+
 import type { GlyphName } from '../phone/appIcons';
 
 interface GlyphProps {

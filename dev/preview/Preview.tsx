@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import type { LauncherRunner } from '../launcherRunner';
 import type { SimulatedPhone } from '../phone/createSimulatedPhone';
 import { DISPLAY_SIZES, type DisplaySize } from '../phone/display';

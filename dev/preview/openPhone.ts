@@ -1,4 +1,5 @@
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
 import {
   createSimulatedPhone,
   type PhoneSnapshot,

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+
 import type { DigitKey, KeypadKey } from '../../src/services/LauncherWindow';
 import type { SimulatedPhone } from '../phone/createSimulatedPhone';
 

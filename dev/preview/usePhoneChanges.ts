@@ -1,4 +1,5 @@
 import { useEffect, useReducer } from 'react';
+
 import type { SimulatedPhone } from '../phone/createSimulatedPhone';
 
 /** Renders the component again after each change of the phone, which is mutable. */

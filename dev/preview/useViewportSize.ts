@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+
 import type { DisplaySize } from '../phone/display';
 
 function subscribeToResize(listener: () => void) {

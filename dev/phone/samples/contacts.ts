@@ -1,7 +1,7 @@
 import type { PickedContact } from '../../../src/services/Contacts';
 import { createIconUri } from '../appIcons';
 
-export interface Contact extends PickedContact {
+interface Contact extends PickedContact {
   photoUri: string | null;
 }
 

@@ -1,4 +1,5 @@
 import { useState, type FormEvent } from 'react';
+
 import { WIDGET_PICKER_MODES } from '../../phone/widgetHost.fake';
 import { Actions, Choice, Section, Toggle, type PhoneSectionProps } from './controls';
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { DISPLAY_SIZES } from '../../phone/display';
 import { LABEL_SET_NAMES, LABEL_SETS, type LabelSetName } from '../../phone/samples/labelSets';
 import type { DisplaySettings } from '../DisplaySettings';

@@ -1,4 +1,5 @@
 import type { ChangeEvent } from 'react';
+
 import { Section, type PhoneSectionProps } from './controls';
 
 const JSON_URI_PREFIX = 'data:application/json,';

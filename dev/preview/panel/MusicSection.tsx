@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { LYRICS_MODES } from '../../../test/lyrics.fake';
 import type { SessionUpdate } from '../../phone/mediaSessions.fake';
 import { getNextTrack } from '../../phone/samples/tracks';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import type { GlyphName } from '../../phone/appIcons';
 import type { SimulatedPhone } from '../../phone/createSimulatedPhone';
 import { Glyph } from '../Glyph';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import type { FiredAlert } from '../../phone/timerAlerts.fake';
 import { Glyph } from '../Glyph';
 

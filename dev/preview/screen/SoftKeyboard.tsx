@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+
 import type { SimulatedPhone } from '../../phone/createSimulatedPhone';
 import { GESTURE_BAR_HEIGHT } from '../../phone/display';
 

@@ -1,4 +1,5 @@
 import type { FormEvent } from 'react';
+
 import type { SystemDialog } from '../../phone/systemDialogs';
 import { Glyph } from '../Glyph';
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../constants/time';
 import type { Match } from './prefixTable';
 
 export interface RankedItem {
@@ -17,7 +18,7 @@ export interface SearchResult<Item> {
 }
 
 const FIRST_WORD_BONUS = 1000;
-const HALF_LIFE_MS = 14 * 24 * 60 * 60 * 1000;
+const HALF_LIFE_MS = 14 * DAY_MS;
 /** Above any usage score, so that pinned items come first, in slot order. */
 const PINNED_SCORE = Number.MAX_SAFE_INTEGER;
 
