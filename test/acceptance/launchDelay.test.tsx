@@ -148,8 +148,8 @@ test('the countdown says when the app was last opened', async () => {
   const app = await renderWithDelayedApp();
   await openFromResults(app);
   await openAfterCountdown(app);
-  await app.advanceTime(12 * MINUTE_MS);
   await app.pressHome();
+  await app.advanceTime(12 * MINUTE_MS);
 
   await openFromResults(app);
 

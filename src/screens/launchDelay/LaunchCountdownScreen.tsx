@@ -16,7 +16,6 @@ import { selectUsage } from '../../features/library/librarySelectors';
 import { sendNotificationIntent } from '../../features/notifications/notificationsThunks';
 import { selectSettings } from '../../features/settings/settingsSelectors';
 import type { Shortcut } from '../../features/shortcuts/shortcut';
-import { selectNowMs } from '../../features/system/systemSlice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -46,13 +45,15 @@ function OpenButton({ delaySec, onPress }: { delaySec: number; onPress: () => vo
 
 function useLastLaunchText(appId: string): string {
   const { t } = useTranslation();
-  const nowMs = useAppSelector(selectNowMs);
+  const { clock } = useServices();
+  // The store's time is up to a minute old.
+  const [openedAt] = useState(() => clock.getNowMs());
   // With learning off, the stored time is not that of the last launch.
   const usage = useAppSelector((state) =>
     selectSettings(state).learning ? selectUsage(state, appId) : undefined,
   );
   if (!usage) return t('launchDelay.noHistory');
-  const { unit, count } = roundElapsedTime(nowMs - usage.lastLaunchedAt);
+  const { unit, count } = roundElapsedTime(openedAt - usage.lastLaunchedAt);
   return t(`launchDelay.lastOpened.${unit}`, { count });
 }
 
