@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '../../src/constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../src/constants/time';
 import { updateAppPreferences } from '../../src/features/apps/appsThunks';
 import { renderLauncher } from '../renderLauncher';
 import { fireAccessibilityAction, getTexts } from './support/elements';
@@ -50,13 +50,24 @@ describe('Notification Center', () => {
 
     await app.pressButton('3 notifications');
 
-    expect(getTexts(/^(Messages|Mail|Parcel|Lunch|Tickets)/)).toEqual([
-      'Messages · 2',
+    expect(getTexts(/^(Messages|·|Mail|Parcel|Lunch|Tickets)/)).toEqual([
+      'Messages',
+      '· 2',
       'Lunch',
       'Parcel',
       'Mail',
       'Tickets',
     ]);
+  });
+
+  test('an age is exact between two ticks of the system clock', async () => {
+    const app = await renderLauncher();
+    await app.advanceTime(30 * SECOND_MS);
+    await postNotifications(app, 'Mail', { title: 'Tickets', ageMs: 2 * MINUTE_MS });
+
+    await app.pressButton('1 notification');
+
+    expect(getTexts(/ min$/)).toEqual(['2 min']);
   });
 
   test('an update replaces its row', async () => {
@@ -165,7 +176,7 @@ describe('Notification Center', () => {
 
     await app.pressButton('Mute Mail');
 
-    expect(getTexts(/^Mail|Tickets/)).toEqual(['Mail · Muted', 'Tickets']);
+    expect(getTexts(/^Mail|^·|Tickets/)).toEqual(['Mail', '· Muted', 'Tickets']);
     await app.pressHome();
     expect(screen.queryByRole('button', { name: '1 notification' })).toBeNull();
     await app.openRoute({ name: 'quickGlance' });

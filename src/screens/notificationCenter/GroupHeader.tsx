@@ -26,9 +26,7 @@ export function GroupHeader({ notification, count }: GroupHeaderProps) {
   const { packageName } = notification;
   const name = useAppSelector((state) => selectPostingAppName(state, notification));
   const isMuted = useAppSelector((state) => selectMutedPackages(state).includes(packageName));
-  const title = [name, count > 1 && count, isMuted && t('notifications.muted')]
-    .filter(Boolean)
-    .join(' · ');
+  const details = [count > 1 && count, isMuted && t('notifications.muted')].filter(Boolean);
 
   const handleToggle = () => {
     dispatch(muteToggled({ packageName, isMuted: !isMuted }));
@@ -37,7 +35,8 @@ export function GroupHeader({ notification, count }: GroupHeaderProps) {
 
   return (
     <SectionHeader
-      title={title}
+      title={name}
+      suffix={details.map((detail) => `· ${detail}`).join(' ')}
       leading={<PackageIcon packageRef={notification} size={20} />}
       trailing={
         <IconButton
