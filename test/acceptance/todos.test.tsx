@@ -128,6 +128,18 @@ describe('changing', () => {
     expect(screen.getByRole('checkbox')).not.toBeChecked();
   });
 
+  test('a ticked to-do keeps its index until the screen opens again, and is last then', async () => {
+    const { addTodo, toggleTodo, restartGlance } = await renderGlance();
+    await addTodo('Buy tea');
+    await addTodo('Buy eggs');
+
+    await toggleTodo('Buy tea');
+    expect(getTodoTexts()).toEqual(['Buy tea', 'Buy eggs']);
+
+    await restartGlance();
+    expect(getTodoTexts()).toEqual(['Buy eggs', 'Buy tea']);
+  });
+
   test('the editor saves the text and the date', async () => {
     const { app, addTodo, pickDate, restartGlance } = await renderGlance();
     await addTodo('Buy tea');

@@ -11,6 +11,10 @@ export interface Todo {
   createdAt: number;
 }
 
+export function isCompleted({ completedOn }: Todo): boolean {
+  return completedOn !== null;
+}
+
 /** Dates as `YYYY-MM-DD` and ids both compare by code unit. */
 function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
@@ -26,7 +30,7 @@ function compareTodos(first: Todo, second: Todo): number {
 
 /**
  * Today holds what is due today, what is overdue and unfinished, and what was finished today.
- * Each list is ordered by due date, then by creation, so that ticking never moves a row.
+ * Each list is ordered by due date, then by creation.
  */
 export function groupTodos(todos: readonly Todo[], today: LocalDate) {
   const sortedTodos = [...todos].sort(compareTodos);

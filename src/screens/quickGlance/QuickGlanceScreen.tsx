@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -14,6 +13,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SpringPressable } from '../../components/SpringPressable';
 import { useDragToClose } from '../../components/useDragToClose';
 import { selectKeyboardHeight } from '../../features/system/systemSlice';
+import { isCompleted } from '../../features/todos/todo';
 import { selectTodoGroups } from '../../features/todos/todosSlice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLayer } from '../../hooks/useLayer';
@@ -23,11 +23,12 @@ import { TodoComposer } from './TodoComposer';
 import { TodoRow } from './TodoRow';
 import { useGlanceHeading } from './useGlanceHeading';
 import { useScrollToNewTodo } from './useScrollToNewTodo';
+import { useTodoRows } from './useTodoRows';
 
 function TodayHeader() {
   const { t } = useTranslation();
   const { today } = useAppSelector(selectTodoGroups);
-  const doneCount = today.filter(({ completedOn }) => completedOn !== null).length;
+  const doneCount = today.filter(isCompleted).length;
 
   return (
     <>
@@ -56,14 +57,7 @@ export function QuickGlanceScreen() {
   // Above the keyboard, the notifications would push a newly added to-do out of view.
   const isComposing = useAppSelector((state) => isTop && selectKeyboardHeight(state) > 0);
   const heading = useGlanceHeading();
-  const groups = useAppSelector(selectTodoGroups);
-  const rows = useMemo(
-    () =>
-      [groups.today, groups.upcoming].flatMap((todos) =>
-        todos.map((todo, index) => ({ todo, index, count: todos.length })),
-      ),
-    [groups],
-  );
+  const rows = useTodoRows();
   const scrollProps = useScrollToNewTodo(rows);
   const dragOffset = useSharedValue(0);
   const drag = useDragToClose(dragOffset);
@@ -94,9 +88,11 @@ export function QuickGlanceScreen() {
           }
           data={rows}
           keyExtractor={({ todo }) => todo.id}
-          renderItem={({ item: row }) => (
+          renderItem={({ item: { groupName, ...row } }) => (
             <>
-              {row.todo === groups.upcoming[0] && <SectionHeader title={t('todos.upcoming')} />}
+              {groupName === 'upcoming' && row.index === 0 && (
+                <SectionHeader title={t('todos.upcoming')} />
+              )}
               <TodoRow {...row} />
             </>
           )}

@@ -10,7 +10,7 @@ import { SpringPressable } from '../../components/SpringPressable';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { selectToday } from '../../features/system/systemSlice';
-import type { Todo } from '../../features/todos/todo';
+import { isCompleted, type Todo } from '../../features/todos/todo';
 import { deleteTodo, toggleTodo } from '../../features/todos/todosThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { SPACING } from '../../theme/scales';
@@ -28,7 +28,7 @@ export const TodoRow = memo(function TodoRow({ todo, index, count }: TodoRowProp
   const openRoute = useOpenRoute();
   const today = useAppSelector(selectToday);
   const dueDateText = useDueDateText(todo.dueDate);
-  const isDone = todo.completedOn !== null;
+  const isDone = isCompleted(todo);
   const handleDelete = () => void dispatch(deleteTodo(todo));
 
   return (
