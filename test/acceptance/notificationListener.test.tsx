@@ -85,6 +85,12 @@ describe('connection', () => {
     expect(screen.getByText('Connecting to your notifications…')).toBeOnTheScreen();
   });
 
+  test('the Quick Glance summary covers only to-dos while notifications cannot be read', async () => {
+    await renderWithContent({ name: 'quickGlance' }, false);
+
+    expect(getTexts(/^Nothing (to do|needs)/)).toEqual(['Nothing to do today.']);
+  });
+
   test('Try again recovers from a failed snapshot', async () => {
     const app = await renderWithContent(null, true);
     app.phone.faults.failNextCall('notificationListener.getSnapshot');

@@ -3,6 +3,7 @@ export const glance = {
     greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
     summary: '{{notifications}} and {{todos}} to do today.',
     todoSummary: '{{todos}} to do today.',
+    noTodosSummary: 'Nothing to do today.',
     emptySummary: 'Nothing needs you right now.',
     todoCount_one: '{{count}} thing',
     todoCount_other: '{{count}} things',

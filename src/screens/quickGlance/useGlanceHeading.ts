@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectEssentialNotifications } from '../../features/notifications/notificationsSelectors';
+import {
+  selectEssentialNotifications,
+  selectIsListenerConnected,
+} from '../../features/notifications/notificationsSelectors';
 import { selectNowMs, selectTimeFormat } from '../../features/system/systemSlice';
+import { isCompleted } from '../../features/todos/todo';
 import { selectTodoGroups } from '../../features/todos/todosSlice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { getLocalHour } from '../../utils/dateTime';
@@ -16,15 +20,16 @@ export function useGlanceHeading() {
   const nowMs = useAppSelector(selectNowMs);
   const { timeZone } = useAppSelector(selectTimeFormat);
   const notificationCount = useAppSelector(selectEssentialNotifications).length;
-  const todoCount = useAppSelector(selectTodoGroups).today.filter(
-    ({ completedOn }) => !completedOn,
-  ).length;
+  const isListenerConnected = useAppSelector(selectIsListenerConnected);
+  const { today } = useAppSelector(selectTodoGroups);
+  const todoCount = today.filter((todo) => !isCompleted(todo)).length;
 
   const getSummary = () => {
     const todos = todoCount > 0 ? t('glance.todoCount', { count: todoCount }) : t('glance.noTodos');
     const notifications = t('notifications.count', { count: notificationCount });
     if (notificationCount > 0) return t('glance.summary', { notifications, todos });
-    return todoCount > 0 ? t('glance.todoSummary', { todos }) : t('glance.emptySummary');
+    if (todoCount > 0) return t('glance.todoSummary', { todos });
+    return t(isListenerConnected ? 'glance.emptySummary' : 'glance.noTodosSummary');
   };
 
   return {
