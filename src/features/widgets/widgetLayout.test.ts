@@ -9,14 +9,14 @@ import {
   type WidgetStack,
 } from './widgetLayout';
 
-function createStack(id: string, heightPreset: HeightPreset, widgetIds: string[]): WidgetStack {
-  const widgets = widgetIds.map((widgetId) => ({
-    id: widgetId,
-    systemWidgetId: widgetId.charCodeAt(0),
-    provider: `example.${widgetId}/.Widget`,
+function createStack(id: string, heightPreset: HeightPreset, slotIds: string[]): WidgetStack {
+  const widgets = slotIds.map((slotId) => ({
+    id: slotId,
+    systemWidgetId: slotId.charCodeAt(0),
+    provider: `example.${slotId}/.Widget`,
     profileId: 0,
-    packageName: `example.${widgetId}`,
-    label: widgetId,
+    packageName: `example.${slotId}`,
+    label: slotId,
   }));
   return { id, heightPreset, widgets };
 }

@@ -88,9 +88,9 @@ export function mergeStacks(stacks: Stacks, sourceId: string, targetId: string):
 }
 
 /** Moves a widget into a stack of its own, directly below its current one. */
-export function extractWidget(stacks: Stacks, widgetId: string, newStackId: string): WidgetStack[] {
+export function extractWidget(stacks: Stacks, slotId: string, newStackId: string): WidgetStack[] {
   return stacks.flatMap((stack) => [
-    ...filterWidgets([stack], ({ id }) => id !== widgetId),
-    ...filterWidgets([{ ...stack, id: newStackId }], ({ id }) => id === widgetId),
+    ...filterWidgets([stack], ({ id }) => id !== slotId),
+    ...filterWidgets([{ ...stack, id: newStackId }], ({ id }) => id === slotId),
   ]);
 }

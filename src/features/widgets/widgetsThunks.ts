@@ -14,9 +14,9 @@ export const editStacks = (getNextStacks: (stacks: WidgetStack[]) => WidgetStack
   });
 
 export const unstackWidget =
-  (widgetId: string): AsyncThunk<boolean> =>
+  (slotId: string): AsyncThunk<boolean> =>
   (dispatch, _getState, { security }) =>
-    dispatch(editStacks((stacks) => extractWidget(stacks, widgetId, security.createUuid())));
+    dispatch(editStacks((stacks) => extractWidget(stacks, slotId, security.createUuid())));
 
 /** An id whose release fails is an orphan, and the next start releases it. */
 export const releaseWidgetId =
