@@ -2,10 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { SPACING } from '../theme/scales';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { IconCircle, type IconTone } from './IconCircle';
+
+/** A window height at font scale 1. Below it, the icon would push the message out of view. */
+const MIN_HEIGHT_FOR_ICON = 400;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -16,11 +20,15 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  const { fontScale } = useTheme();
+  const hasRoomForIcon = useWindowLayout().height / fontScale >= MIN_HEIGHT_FOR_ICON;
   return (
-    <View style={styles.container}>
-      <View style={styles.icon}>
-        <IconCircle icon={icon} tone={tone} />
-      </View>
+    <View style={[styles.container, !hasRoomForIcon && styles.dense]}>
+      {hasRoomForIcon && (
+        <View style={styles.icon}>
+          <IconCircle icon={icon} tone={tone} />
+        </View>
+      )}
       {title ? (
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -56,5 +64,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xxl,
   },
+  dense: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   icon: { marginBottom: SPACING.md },
 });
