@@ -16,6 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { SpringPressable } from '../../components/SpringPressable';
 import { routeReplaced } from '../../features/navigation/navigationSlice';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -33,28 +34,34 @@ const ROWS = [
   { name: 'settings', icon: Settings },
 ] as const;
 
+/** At font scale 1. Below it, a tile is narrower than its label, and every entry is a row. */
+const MIN_WIDTH_FOR_TILES = 290;
+
 export function MenuSheet() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const hasTiles = useWindowLayout().contentWidth / fontScale >= MIN_WIDTH_FOR_TILES;
   const dispatch = useAppDispatch();
 
   return (
     <BottomSheet label={t('keypad.menu')}>
-      <View style={styles.tiles}>
-        {TILES.map(({ name, icon }) => (
-          <SpringPressable
-            key={name}
-            onPress={() => dispatch(routeReplaced({ name }))}
-            style={[styles.tile, { backgroundColor: colors.control }]}
-          >
-            <Icon icon={icon} size={24} color="accent" />
-            <AppText variant="row" maxScale={1.2}>
-              {t(`menu.${name}`)}
-            </AppText>
-          </SpringPressable>
-        ))}
-      </View>
-      {ROWS.map(({ name, icon }) => (
+      {hasTiles && (
+        <View style={styles.tiles}>
+          {TILES.map(({ name, icon }) => (
+            <SpringPressable
+              key={name}
+              onPress={() => dispatch(routeReplaced({ name }))}
+              style={[styles.tile, { backgroundColor: colors.control }]}
+            >
+              <Icon icon={icon} size={24} color="accent" />
+              <AppText variant="row" numberOfLines={1}>
+                {t(`menu.${name}`)}
+              </AppText>
+            </SpringPressable>
+          ))}
+        </View>
+      )}
+      {(hasTiles ? ROWS : [...TILES, ...ROWS]).map(({ name, icon }) => (
         <ListRow
           key={name}
           isFlush
