@@ -1,10 +1,9 @@
-import PinOff from 'lucide-react-native/icons/pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SpringPressable } from '../../components/SpringPressable';
 import { ItemIcon } from '../../features/library/ItemIcon';
@@ -23,6 +22,7 @@ export function PinSlots({ itemId }: { itemId: string }) {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const pinnedItems = useAppSelector(selectPinnedItems);
+  const isPinned = pinnedItems.some((item) => item?.id === itemId);
 
   const getSlotLabel = (item: LibraryItem | null, slotNumber: number) => {
     if (!item) return t('itemActions.pinToSlot', { slotNumber });
@@ -32,7 +32,19 @@ export function PinSlots({ itemId }: { itemId: string }) {
 
   return (
     <>
-      <SectionHeader title={t('itemActions.pinTitle')} />
+      <SectionHeader
+        title={t('itemActions.pinTitle')}
+        // A sheet grows upwards, so a control below the slots would move them from under the finger.
+        trailing={
+          isPinned && (
+            <Button
+              variant="link"
+              label={t('itemActions.unpin')}
+              onPress={() => void dispatch(pinItem(itemId, null))}
+            />
+          )
+        }
+      />
       <View style={[styles.slots, { backgroundColor: colors.card }]}>
         {pinnedItems.map((item, slot) => {
           const isCurrent = item?.id === itemId;
@@ -55,14 +67,6 @@ export function PinSlots({ itemId }: { itemId: string }) {
           );
         })}
       </View>
-      {pinnedItems.some((item) => item?.id === itemId) && (
-        <ListRow
-          isFlush
-          icon={PinOff}
-          title={t('itemActions.unpin')}
-          onPress={() => void dispatch(pinItem(itemId, null))}
-        />
-      )}
     </>
   );
 }
