@@ -30,11 +30,11 @@ describe('offer', () => {
 
   test('an app that is not allowed shows the player only after Show', async () => {
     const app = await renderOffer();
-    expect(getTexts(/is playing|Slow Morning/)).toEqual(['Radio is playing']);
+    expect(getTexts(/Radio|its player|Slow Morning/)).toEqual(['Radio', 'Show its player?']);
 
     await app.pressButton('Show');
 
-    expect(getTexts(/is playing|Slow Morning/)).toEqual(['Slow Morning']);
+    expect(getTexts(/Radio|its player|Slow Morning/)).toEqual(['Slow Morning']);
   });
 
   test.each([
@@ -47,7 +47,7 @@ describe('offer', () => {
     await app.runAction(() => void app.flushPersistedState());
     await app.restartProcess();
 
-    expect(getTexts(/is playing|Slow Morning/)).toEqual([]);
+    expect(getTexts(/Radio|its player|Slow Morning/)).toEqual([]);
   });
 });
 

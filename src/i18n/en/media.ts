@@ -4,8 +4,7 @@ export const media = {
     commandFailed: "The player didn't respond",
     openLyricsHint: 'Opens the lyrics',
     offer: {
-      title: '{{name}} is playing',
-      question: 'Show it here?',
+      question: 'Show its player?',
       accept: 'Show',
       decline: 'No, thanks',
     },

@@ -20,10 +20,13 @@ import { useLyricIndex } from '../../features/media/useLyricIndex';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { mediaAppToggled } from '../../features/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 
 const TITLE_TEXT = { variant: 'row', size: 15, maxScale: 1.2 } as const;
+/** In a narrower window, the text needs the width of the app's icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface SummaryProps {
   app: AppEntry;
@@ -35,12 +38,15 @@ interface SummaryProps {
 
 function Summary({ app, title, subtitle, canWrapTitle = false }: SummaryProps) {
   const { lineHeight = 0 } = getTextStyle(useTheme(), TITLE_TEXT);
+  const hasIcon = useWindowLayout().contentWidth >= MIN_WIDTH_FOR_ICON;
   return (
     <>
-      <View style={styles.icon}>
-        <AppIcon source={app} size={36} />
-      </View>
-      <View style={[styles.text, { maxHeight: 2 * lineHeight }]}>
+      {hasIcon && (
+        <View style={styles.icon}>
+          <AppIcon source={app} size={36} />
+        </View>
+      )}
+      <View style={[styles.text, !hasIcon && styles.inset, { maxHeight: 2 * lineHeight }]}>
         <AppText {...TITLE_TEXT} numberOfLines={canWrapTitle ? 2 : 1} style={styles.line}>
           {title}
         </AppText>
@@ -97,11 +103,7 @@ function Offer({ app }: { app: AppEntry }) {
   return (
     <FloatingSurface style={styles.capsule}>
       <View style={styles.summary}>
-        <Summary
-          app={app}
-          title={t('media.offer.title', { name: getAppName(app) })}
-          subtitle={t('media.offer.question')}
-        />
+        <Summary app={app} title={getAppName(app)} subtitle={t('media.offer.question')} />
       </View>
       <Button variant="link" label={t('media.offer.accept')} onPress={() => handleAnswer(true)} />
       <IconButton
@@ -141,5 +143,6 @@ const styles = StyleSheet.create({
   },
   icon: { overflow: 'hidden', borderRadius: RADIUS.full },
   text: { flex: 1, overflow: 'hidden' },
+  inset: { marginLeft: 10 },
   line: { flexShrink: 0 },
 });

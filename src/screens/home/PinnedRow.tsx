@@ -11,7 +11,7 @@ function FirstUseHint() {
   const usageById = useAppSelector(selectUsageById);
   if (Object.keys(usageById).length > 0) return null;
   return (
-    <AppText align="center" size={14} maxScale={1.3}>
+    <AppText align="center" size={14} maxScale={1.2}>
       {t('home.firstUseHint')}
     </AppText>
   );
