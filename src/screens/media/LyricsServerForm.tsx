@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -46,6 +47,8 @@ export function LyricsServerForm() {
   const handleSubmit = async () => {
     if (!canSubmit || status === 'testing') return;
     if (error) return setStatus('invalid');
+    // The result's message would push the button behind the keyboard.
+    Keyboard.dismiss();
     const submittedEditCount = editCount.current;
     setText(serverUrl);
     setStatus('testing');
