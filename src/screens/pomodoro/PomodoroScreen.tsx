@@ -13,12 +13,13 @@ import { TimerButton } from '../../features/pomodoro/TimerButton';
 import { selectNowMs, selectTimeFormat } from '../../features/system/systemSlice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { SPACING } from '../../theme/scales';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/scales';
 import { formatTime } from '../../utils/dateTime';
 import { AlertWarning } from './AlertWarning';
 import { RoundProgress } from './RoundProgress';
-import { TimerDial } from './TimerDial';
+import { MAX_DIAL_SIZE, TimerDial } from './TimerDial';
 
+const DIAL_MARGIN = 28;
 const WALL_TIME_HEIGHT_RATIO = 0.15;
 const MAX_WALL_TIME_SIZE = 96;
 
@@ -34,11 +35,56 @@ function TimerControls() {
   );
 }
 
+function PortraitLayout() {
+  const { contentWidth, isCompact } = useWindowLayout();
+  const maxDialSize = Math.min(contentWidth - 2 * DIAL_MARGIN, MAX_DIAL_SIZE);
+  return (
+    <View style={[styles.portrait, !isCompact && styles.spacious]}>
+      <View style={[styles.centered, { gap: isCompact ? SPACING.sm : SPACING.xl }]}>
+        <View style={[styles.portraitDial, { maxHeight: maxDialSize }]}>
+          <TimerDial />
+        </View>
+        <RoundProgress />
+      </View>
+      <View style={[styles.warningSlot, isCompact && styles.collapsedWarningSlot]}>
+        <AlertWarning />
+      </View>
+      <TimerControls />
+    </View>
+  );
+}
+
+function LandscapeLayout({ wallTime }: { wallTime: string }) {
+  const { height } = useWindowLayout();
+  return (
+    <View style={styles.landscape}>
+      <TimerDial />
+      <View style={styles.centered}>
+        <AppText
+          variant="hero"
+          size={Math.min(height * WALL_TIME_HEIGHT_RATIO, MAX_WALL_TIME_SIZE)}
+          weight="Regular"
+          maxScale={1}
+          align="center"
+          style={styles.wallTime}
+        >
+          {wallTime}
+        </AppText>
+        <RoundProgress />
+        <View style={styles.warningSlot}>
+          <AlertWarning />
+        </View>
+        <TimerControls />
+      </View>
+    </View>
+  );
+}
+
 export function PomodoroScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const { height, isLandscape, isCompact } = useWindowLayout();
-  const time = formatTime(useAppSelector(selectNowMs), useAppSelector(selectTimeFormat));
+  const { isLandscape } = useWindowLayout();
+  const wallTime = formatTime(useAppSelector(selectNowMs), useAppSelector(selectTimeFormat));
 
   return (
     <Screen
@@ -47,7 +93,7 @@ export function PomodoroScreen() {
       headerCenter={
         !isLandscape && (
           <AppText size={16} color="secondaryText" maxScale={1.4}>
-            {time}
+            {wallTime}
           </AppText>
         )
       }
@@ -59,57 +105,29 @@ export function PomodoroScreen() {
         />
       }
     >
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <TimerDial />
-        <View
-          style={[
-            styles.panel,
-            isLandscape ? styles.landscapePanel : !isCompact && styles.spaciousPanel,
-          ]}
-        >
-          {isLandscape && (
-            <AppText
-              variant="hero"
-              size={Math.min(height * WALL_TIME_HEIGHT_RATIO, MAX_WALL_TIME_SIZE)}
-              weight="Regular"
-              maxScale={1}
-              align="center"
-              style={styles.wallTime}
-            >
-              {time}
-            </AppText>
-          )}
-          <RoundProgress />
-          <View
-            style={[styles.warningSlot, (isLandscape || !isCompact) && styles.reservedWarningSlot]}
-          >
-            <AlertWarning />
-          </View>
-          <TimerControls />
-        </View>
-      </View>
+      {isLandscape ? <LandscapeLayout wallTime={wallTime} /> : <PortraitLayout />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, paddingHorizontal: 28, paddingBottom: SPACING.lg, pointerEvents: 'box-none' },
+  portrait: { flex: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  spacious: { paddingBottom: SPACING.lg + SPACING.xl },
+  portraitDial: { flex: 1 },
   // The header has only its two corner buttons, so the dial can use that height too.
-  landscapeBody: {
+  landscape: {
+    flex: 1,
     flexDirection: 'row',
     gap: SPACING.lg,
-    marginTop: -48,
-    marginHorizontal: 64,
-    paddingHorizontal: 0,
+    marginTop: -MIN_TOUCH_SIZE,
+    marginHorizontal: SPACING.lg + MIN_TOUCH_SIZE,
     paddingBottom: SPACING.sm,
   },
-  panel: { paddingTop: SPACING.sm },
-  spaciousPanel: { paddingBottom: SPACING.xl },
-  landscapePanel: { flex: 1, justifyContent: 'center' },
+  centered: { flex: 1, justifyContent: 'center' },
   wallTime: { marginBottom: SPACING.lg },
-  warningSlot: { minHeight: SPACING.lg, justifyContent: 'center' },
-  // The warning appears at the first start, and must not move the controls under the finger.
-  reservedWarningSlot: { minHeight: 56 },
+  // The warning appears at the first start, and must not move the dial or the controls.
+  warningSlot: { minHeight: 56, justifyContent: 'center' },
+  collapsedWarningSlot: { minHeight: SPACING.lg },
   controls: {
     width: '100%',
     maxWidth: 256,

@@ -15,7 +15,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { formatCountdown, formatTime } from '../../utils/dateTime';
 
 const TICK_COUNT = 60;
-const MAX_DIAL_SIZE = 460;
+export const MAX_DIAL_SIZE = 460;
 
 /** One path segment for each tick, clockwise from the top, in a box from -100 to 100. */
 const TICK_SEGMENTS = Array.from({ length: TICK_COUNT }, (_, index) => {
@@ -59,7 +59,7 @@ export function TimerDial() {
   return (
     <View role="timer" onLayout={handleLayout} style={styles.dial}>
       <Ticks size={size} activeCount={Math.ceil((remainingSec / durationSec) * TICK_COUNT)} />
-      <AppText variant="overline" color="accent" maxScale={1}>
+      <AppText variant="overline" size={Math.max(14, size * 0.042)} color="accent" maxScale={1}>
         {t(`pomodoro.phases.${phase}`)}
       </AppText>
       <LargeDigits
@@ -68,7 +68,12 @@ export function TimerDial() {
         maxSize={size * 0.26}
         maxWidth={size * 0.72}
       />
-      <AppText variant="detail" color="secondaryText" maxScale={1.3}>
+      <AppText
+        variant="detail"
+        size={Math.max(13, size * 0.038)}
+        color="secondaryText"
+        maxScale={1.3}
+      >
         {endsAt === null
           ? stoppedStatus
           : t('pomodoro.endsAt', { time: formatTime(endsAt, format) })}
