@@ -56,3 +56,14 @@ test('a delayed app opens after its countdown', async ({ page, touch, openScenar
 
   await expect(page.getByRole('heading', { name: 'Video is open' })).toBeVisible();
 });
+
+test('a settings error is in view in a short window', async ({ page, openScenario }) => {
+  await page.setViewportSize({
+    width: DISPLAY_SIZES.phone.height,
+    height: DISPLAY_SIZES.phone.width,
+  });
+
+  await openScenario('pomodoro-settings-error');
+
+  await expect(page.getByText('Enter a whole number from 1 to 12')).toBeInViewport();
+});

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
 import { IconButton } from '../../components/IconButton';
-import { InlineMessage } from '../../components/InlineMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 import { clamp } from '../../utils/clamp';
@@ -17,6 +17,7 @@ interface NumberStepperProps {
   /** As typed, which may not be a valid number. */
   text: string;
   maximum: number;
+  /** Replaces `hint`, because a line below the last row would be out of view in a short window. */
   errorMessage?: string;
   onChange: (text: string) => void;
 }
@@ -34,45 +35,41 @@ export function NumberStepper({
   const { colors } = useTheme();
   const value = Math.round(Number(text)) || 0;
   const stepValue = (step: number) => onChange(String(clamp(value + step, 1, maximum)));
+  useAnnouncement(errorMessage ?? null);
 
   return (
-    <View>
-      <View style={styles.row}>
-        <View style={styles.label}>
-          <AppText variant="row" maxScale={1.4}>
-            {label}
-          </AppText>
-          <AppText variant="detail" color="secondaryText" maxScale={1.4}>
-            {hint}
-          </AppText>
-        </View>
-        <IconButton
-          icon={Minus}
-          label={t('pomodoro.settings.decrease', { label })}
-          isDisabled={value <= 1}
-          onPress={() => stepValue(-1)}
-        />
-        <View
-          style={[styles.field, { borderColor: errorMessage ? colors.danger : colors.outline }]}
-        >
-          <AppTextInput
-            aria-label={label}
-            value={text}
-            inputMode="numeric"
-            maxLength={String(maximum).length}
-            selectTextOnFocus
-            onChangeText={onChange}
-            style={styles.input}
-          />
-        </View>
-        <IconButton
-          icon={Plus}
-          label={t('pomodoro.settings.increase', { label })}
-          isDisabled={value >= maximum}
-          onPress={() => stepValue(1)}
+    <View style={styles.row}>
+      <View style={styles.label}>
+        <AppText variant="row" maxScale={1.4}>
+          {label}
+        </AppText>
+        <AppText variant="detail" color={errorMessage ? 'danger' : 'secondaryText'} maxScale={1.4}>
+          {errorMessage ?? hint}
+        </AppText>
+      </View>
+      <IconButton
+        icon={Minus}
+        label={t('pomodoro.settings.decrease', { label })}
+        isDisabled={value <= 1}
+        onPress={() => stepValue(-1)}
+      />
+      <View style={[styles.field, { borderColor: errorMessage ? colors.danger : colors.outline }]}>
+        <AppTextInput
+          aria-label={label}
+          value={text}
+          inputMode="numeric"
+          maxLength={String(maximum).length}
+          selectTextOnFocus
+          onChangeText={onChange}
+          style={styles.input}
         />
       </View>
-      {errorMessage ? <InlineMessage tone="error" text={errorMessage} /> : null}
+      <IconButton
+        icon={Plus}
+        label={t('pomodoro.settings.increase', { label })}
+        isDisabled={value >= maximum}
+        onPress={() => stepValue(1)}
+      />
     </View>
   );
 }

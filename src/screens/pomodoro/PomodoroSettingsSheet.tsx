@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { InlineMessage } from '../../components/InlineMessage';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Stack } from '../../components/Stack';
 import {
@@ -50,6 +51,7 @@ export function PomodoroSettingsSheet() {
     dispatch(changeTimerSettings(data));
     close();
   };
+  const hint = t('pomodoro.settings.hint');
   const saveButton = (
     <Button
       variant={isCompact ? 'link' : 'primary'}
@@ -64,7 +66,7 @@ export function PomodoroSettingsSheet() {
       header={
         <SheetHeader
           title={t('pomodoro.settings.title')}
-          subtitle={t('pomodoro.settings.hint')}
+          subtitle={!isCompact && hint}
           // In a short window, a button below the fields would be scrolled out of view.
           trailing={isCompact && saveButton}
         />
@@ -85,7 +87,7 @@ export function PomodoroSettingsSheet() {
           />
         ))}
       </Stack>
-      {!isCompact && <Stack top="xl">{saveButton}</Stack>}
+      {isCompact ? <InlineMessage tone="info" text={hint} /> : <Stack top="xl">{saveButton}</Stack>}
     </BottomSheet>
   );
 }
