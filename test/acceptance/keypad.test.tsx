@@ -38,6 +38,23 @@ describe('typing', () => {
     expect(screen.getByText('No app for 4-7-2')).toBeOnTheScreen();
   });
 
+  test('an input with no match leads to All apps', async () => {
+    const { pressDigits, pressButton } = await renderLauncher();
+    await pressDigits('472');
+
+    await pressButton('Show all apps');
+
+    expect(screen.getByRole('heading', { name: 'All apps' })).toBeOnTheScreen();
+  });
+
+  test('the vault code says that OK opens the vault', async () => {
+    const { pressDigits } = await renderLauncher();
+
+    await pressDigits('0000');
+
+    expect(screen.getByText('Press OK to open the vault')).toBeOnTheScreen();
+  });
+
   test('the matched letters are a separate run of the label', async () => {
     const { pressDigits } = await renderLauncher({ apps: [{ name: 'Loyalty Cards' }] });
 

@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,9 +19,11 @@ interface SearchResultsProps {
   handlers?: ItemHandlers;
   /** Shown below "No app for …". */
   noMatchHint: string;
+  /** Shown below the hint. */
+  noMatchAction?: ReactNode;
 }
 
-function NoMatch({ digits, hint }: { digits: string; hint: string }) {
+function NoMatch({ digits, hint, action }: { digits: string; hint: string; action: ReactNode }) {
   const { t } = useTranslation();
   const message = t('home.noMatch', { digits: formatDigits(digits) });
   useAnnouncement(message);
@@ -33,16 +36,25 @@ function NoMatch({ digits, hint }: { digits: string; hint: string }) {
       <AppText color="secondaryText" align="center" maxScale={1.4}>
         {hint}
       </AppText>
+      {action}
     </View>
   );
 }
 
 /** The results and the typed digits, aligned to the bottom so that they sit on the keypad. */
-export function SearchResults({ digits, results, handlers, noMatchHint }: SearchResultsProps) {
+export function SearchResults({
+  digits,
+  results,
+  handlers,
+  noMatchHint,
+  noMatchAction,
+}: SearchResultsProps) {
   return (
     <View style={styles.container}>
       <ResultList digits={digits} results={results} handlers={handlers} />
-      {digits !== '' && results.length === 0 && <NoMatch digits={digits} hint={noMatchHint} />}
+      {digits !== '' && results.length === 0 && (
+        <NoMatch digits={digits} hint={noMatchHint} action={noMatchAction} />
+      )}
       <TypedDigits digits={digits} />
     </View>
   );
@@ -50,5 +62,10 @@ export function SearchResults({ digits, results, handlers, noMatchHint }: Search
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
-  noMatch: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.lg },
+  noMatch: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
 });

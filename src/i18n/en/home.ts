@@ -3,6 +3,8 @@ export const home = {
   home: {
     noMatch: 'No app for {{digits}}',
     noMatchHint: 'Hold delete to start again',
+    showAllApps: 'Show all apps',
+    vaultHint: 'Press OK to open the vault',
     scanning: 'Still looking for your apps…',
     firstUseHint: "Spell an app's name, one tap a letter.\nHold a result to pin it here.",
     launchFailed: "Couldn't open {{name}}",
