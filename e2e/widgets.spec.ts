@@ -25,6 +25,33 @@ test('a swipe pages a stack in both directions', async ({ page, touch, openScena
   await expect(page.getByText('Partly cloudy')).toBeInViewport();
 });
 
+test('a drag over half a page changes it, also when it stops before the release', async ({
+  page,
+  openScenario,
+}) => {
+  await openScenario('widgets');
+
+  await page.mouse.move(STACK_POINT.x, STACK_POINT.y);
+  await page.mouse.down();
+  await page.mouse.move(40, STACK_POINT.y, { steps: 10 });
+  await waitForAnimations(page);
+  await page.mouse.move(41, STACK_POINT.y);
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Widget 2 of 2')).toBeVisible();
+});
+
+test('a swipe beyond the last page stays on it', async ({ page, touch, openScenario }) => {
+  await openScenario('widgets');
+  await touch.tap(getButton(page, 'Widget 1 of 2'));
+  await getButton(page, 'Widget 2 of 2').waitFor();
+
+  await touch.swipe(STACK_POINT, 'left');
+  await waitForAnimations(page);
+
+  await expect(page.getByText('Steps today')).toBeInViewport({ ratio: 1 });
+});
+
 test('a tap on the dots shows the next page, and the first after the last', async ({
   page,
   touch,

@@ -11,11 +11,16 @@ import { InertView } from '../../components/InertView';
 import { SpringPressable } from '../../components/SpringPressable';
 import { PRESET_HEIGHTS, type WidgetStack } from '../../features/widgets/widgetLayout';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { LAYER_SPRING } from '../../theme/motion';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 import { WidgetPage } from './WidgetPage';
 
 const PAN_THRESHOLD = 12;
+/** The release velocity is projected this far ahead, so that a short fling changes the page. */
+const SNAP_MOMENTUM_SEC = 0.15;
+/** It must stay within the first and last page, or the `nearest` snap mode cancels it. */
+const PAGE_ANIMATION = { type: 'spring', ...LAYER_SPRING } as const;
 
 /** Leaves vertical drags to the list, and to a widget's own scrolling content. */
 function restrictToHorizontal(gesture: CarouselPanGesture): void {
@@ -44,6 +49,11 @@ function PagedWidgets({ stack: { widgets, heightPreset } }: { stack: WidgetStack
           keyExtractor={({ id }) => id}
           // A looped page is a second view of the same id, and only the newest view gets updates.
           loop={false}
+          // The default mode undoes a drag of any length if the finger stops before it lifts.
+          snapMode="nearest"
+          snapMomentum={SNAP_MOMENTUM_SEC}
+          overscrollEnabled={false}
+          animation={PAGE_ANIMATION}
           onConfigurePanGesture={restrictToHorizontal}
           onSnapToItem={setPageIndex}
           renderItem={({ item }) => <WidgetPage widget={item} />}
