@@ -7,15 +7,17 @@ import { ListRow } from '../../components/ListRow';
 import { SPACING } from '../../theme/scales';
 import { RequestPermissionButton } from '../permissions/RequestPermissionButton';
 import { RestrictedSettingsLink } from '../permissions/RestrictedSettingsLink';
+import { useHasLargeText } from '../settings/useHasLargeText';
 
 /** The request for notification access, on a screen that has other content too. */
 export function NotificationAccessCard() {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <View style={styles.card}>
         <ListRow
-          icon={BellOff}
+          icon={hasLargeText ? undefined : BellOff}
           title={t('permissions.notificationAccess.title')}
           subtitle={t('notifications.privacy')}
         />

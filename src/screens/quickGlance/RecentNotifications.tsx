@@ -16,6 +16,7 @@ import {
 import { openNotification } from '../../features/notifications/notificationsThunks';
 import { useNotificationAge } from '../../features/notifications/useNotificationAge';
 import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
+import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { PostedNotification } from '../../services/NotificationListener';
 
@@ -23,12 +24,14 @@ function RecentRow({ notification }: { notification: PostedNotification }) {
   const dispatch = useAppDispatch();
   const appName = useAppSelector((state) => selectPostingAppName(state, notification));
   const { title, text, postedAt } = notification;
+  const age = useNotificationAge(postedAt);
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
       title={title || text || appName}
       subtitle={appName}
-      value={useNotificationAge(postedAt)}
-      maxLines={1}
+      value={age}
+      maxLines={hasLargeText ? 2 : 1}
       leading={<PackageIcon packageRef={notification} size={ROW_ICON_SIZE} />}
       onPress={() => void dispatch(openNotification(notification))}
     />
