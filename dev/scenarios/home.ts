@@ -40,11 +40,14 @@ export const HOME_SCENARIOS: Scenarios = {
     phone.clock.setTimeFormat({ is24Hour: false, locale: 'en-US' });
     phone.clock.shiftWallClock(3 * HOUR_MS);
   }),
-  'home-launch-failed': fromSampleData(async ({ phone, pressControl, waitForText }) => {
-    phone.faults.failNextCall('appCatalog.launchApp');
-    await pressControl('Maps');
-    await waitForText("Couldn't open Maps");
-  }),
+  'home-launch-failed': fromSampleData(
+    async ({ phone, getAppEntry, pressControl, waitForText }) => {
+      const { label } = getAppEntry('Maps');
+      phone.faults.failNextCall('appCatalog.launchApp');
+      await pressControl(label);
+      await waitForText(`Couldn't open ${label}`);
+    },
+  ),
   'home-pinned-item-actions': fromFreshInstall(async ({ dispatch, openRoute, getAppEntry }) => {
     const itemId = getAppEntry('Timesheet').id;
     await dispatch(pinItem(itemId, 1));
