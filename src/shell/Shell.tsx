@@ -1,38 +1,31 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ThemeProvider } from '../components/ThemeProvider';
 import { selectLayers } from '../features/navigation/navigationSlice';
 import { selectIsOnboarding } from '../features/onboarding/onboardingSlice';
 import { selectTheme } from '../features/settings/settingsSelectors';
 import { selectIsStoredDataLoaded } from '../features/storage/storageSlice';
 import { selectKeyboardHeight } from '../features/system/systemSlice';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useServices } from '../hooks/useServices';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { ThemeContext } from '../theme/ThemeContext';
 import { BASE_LAYER_KEY, LayerHost } from './LayerHost';
 import { RouteLayer } from './RouteLayer';
 import { ToastHost } from './ToastHost';
 
 /** Home or onboarding, the screens and sheets above it, and the toast. */
 export function Shell() {
-  const { launcherWindow } = useServices();
   const theme = useAppSelector(selectTheme);
   const isLoaded = useAppSelector(selectIsStoredDataLoaded);
   const isOnboarding = useAppSelector(selectIsOnboarding);
   const layers = useAppSelector(selectLayers);
   const keyboardHeight = useAppSelector(selectKeyboardHeight);
 
-  useEffect(() => {
-    launcherWindow.setSystemBarIcons(theme.isDark ? 'light' : 'dark');
-  }, [launcherWindow, theme.isDark]);
-
   // Only the wallpaper shows until then: an earlier frame could list a hidden app.
   if (!isLoaded) return null;
 
   return (
-    <ThemeContext value={theme}>
+    <ThemeProvider theme={theme}>
       <LayerHost layerKey={BASE_LAYER_KEY}>
         {isOnboarding ? <OnboardingScreen /> : <HomeScreen />}
       </LayerHost>
@@ -50,7 +43,7 @@ export function Shell() {
         ))}
         <ToastHost />
       </View>
-    </ThemeContext>
+    </ThemeProvider>
   );
 }
 

@@ -1,12 +1,11 @@
 import { createContext, use } from 'react';
 
-import { createTheme, DEFAULT_THEME_OPTIONS, type Theme } from './createTheme';
+import type { Theme } from './createTheme';
 
-/** The default value serves the error screen, which renders without the store. */
-export const ThemeContext = createContext<Theme>(
-  createTheme(DEFAULT_THEME_OPTIONS, { colorScheme: 'dark', fontScale: 1, paletteColor: null }),
-);
+export const ThemeContext = createContext<Theme | null>(null);
 
 export function useTheme(): Theme {
-  return use(ThemeContext);
+  const theme = use(ThemeContext);
+  if (!theme) throw new Error('useTheme requires a ThemeProvider');
+  return theme;
 }

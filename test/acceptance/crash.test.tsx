@@ -2,12 +2,14 @@ import { render, screen } from '@testing-library/react-native';
 
 import { DISPLAY_SIZES, getSafeAreaMetrics } from '../../dev/phone/display';
 import { App } from '../../src/App';
+import { TEXT_VARIANTS } from '../../src/theme/typography';
 import { renderLauncher } from '../renderLauncher';
 import { queryButton } from './support/elements';
 
 /** Renders the app with a native view that throws while `fault.isActive`. */
-async function renderWithFaultyView() {
+async function renderWithFaultyView(fontScale = 1) {
   const app = await renderLauncher();
+  await app.runAction(() => app.phone.appearance.setAppearance({ fontScale }));
   screen.unmount();
   const fault = { isActive: true };
   const { services } = app.launcher;
@@ -44,4 +46,10 @@ test("after a crash, Android's settings can be opened", async () => {
   await pressButton('Open Android settings');
 
   expect(phone.faults.getCallCount('permissions.openSystemSettings')).toBe(1);
+});
+
+test("the crash screen follows the system's font scale", async () => {
+  await renderWithFaultyView(1.25);
+
+  expect(screen.getByText('Try again')).toHaveStyle({ fontSize: TEXT_VARIANTS.button.size * 1.25 });
 });
