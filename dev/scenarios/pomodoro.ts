@@ -40,6 +40,10 @@ const openSettings = runSteps(TIMER_ROUTE, { name: 'pomodoroSettings' });
 export const POMODORO_SCENARIOS: Scenarios = {
   pomodoro: fromSampleData(startSecondRound, TIMER_ROUTE),
   'pomodoro-home': fromSampleData(startSecondRound),
+  'pomodoro-home-break': fromSampleData(startTimerAtPhase(1)),
+  'pomodoro-home-paused': fromSampleData(startSecondRound, ({ dispatch }) =>
+    dispatch(controlTimer('pause')),
+  ),
   'pomodoro-idle': fromFreshInstall(TIMER_ROUTE),
   'pomodoro-paused': fromFreshInstall(
     startSecondRound,

@@ -190,3 +190,34 @@ describe('the settings sheet', () => {
     expect(queryButton(/^Discard/)).toBeOnTheScreen();
   });
 });
+
+describe("Home's timer chip", () => {
+  test('opens the desk clock during a break', async () => {
+    const app = await renderRunningTimer();
+    await app.pressHome();
+    await skipMinutes(app, 26);
+
+    await app.pressButton('Break');
+
+    expect(screen.getByText('Short break')).toBeOnTheScreen();
+  });
+
+  test('is shown for a paused phase', async () => {
+    const app = await renderRunningTimer();
+    await app.pressHome();
+    await skipMinutes(app, 1);
+
+    await app.pressButton('Pause timer');
+
+    expect(queryButton('Paused')).toBeOnTheScreen();
+  });
+
+  test('is not shown after the last break of a cycle', async () => {
+    const app = await renderRunningTimer();
+    await app.pressHome();
+
+    await skipMinutes(app, 131);
+
+    expect(queryButton('Paused')).toBeNull();
+  });
+});

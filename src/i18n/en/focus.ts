@@ -7,6 +7,7 @@ export const focus = {
       skip: 'Skip phase',
       reset: 'Reset timer',
     },
+    chip: { break: 'Break', paused: 'Paused' },
     expand: 'Open the desk clock',
     round: 'Round {{round}} of {{roundCount}}',
     ready: 'Ready when you are',
@@ -49,6 +50,8 @@ export const focus = {
     title: 'Launch delay',
     hint: 'A pause before {{name}} opens.',
     seconds: '{{seconds}} seconds',
+    saved: '{{name}} waits {{seconds}} seconds',
+    removed: '{{name}} opens at once',
     question: 'Still want {{name}}?',
     noHistory: 'Take a breath first.',
     lastOpened: {

@@ -35,7 +35,7 @@ export function Chip({ label, color, leading, onPress }: ChipProps) {
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.xs },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

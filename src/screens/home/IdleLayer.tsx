@@ -11,6 +11,7 @@ import { LargeClock } from './LargeClock';
 import { MediaCapsule } from './MediaCapsule';
 import { PinnedRow } from './PinnedRow';
 import { StatusChip } from './StatusChip';
+import { TimerChip } from './TimerChip';
 
 const IdleContent = memo(function IdleContent() {
   const [clockArea, handleClockAreaLayout] = useMeasuredSize();
@@ -19,7 +20,12 @@ const IdleContent = memo(function IdleContent() {
       <View onLayout={handleClockAreaLayout} style={styles.clockArea}>
         <EmptySpace />
         <LargeClock availableHeight={clockArea?.height ?? null} />
-        <StatusChip />
+        <View style={styles.chips}>
+          <TimerChip />
+          <View style={styles.statusChip}>
+            <StatusChip />
+          </View>
+        </View>
       </View>
       <View style={styles.bottomArea}>
         <MediaCapsule />
@@ -47,6 +53,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: SPACING.lg,
   },
+  chips: { maxWidth: '100%', flexDirection: 'row', pointerEvents: 'box-none' },
+  statusChip: { flexShrink: 1 },
   bottomArea: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
