@@ -104,6 +104,16 @@ test.each([
   },
 );
 
+test('a chosen delay is confirmed', async () => {
+  const app = await renderWithDelayedApp();
+  await openItemActions(app, 'Video');
+  await app.pressButton(/^Launch delay/);
+
+  await pressControl(app, 'radio', '10 seconds');
+
+  expect(screen.getByText('Video waits 10 seconds')).toBeOnTheScreen();
+});
+
 test('Open is disabled until the delay ends, even if the wall clock is set forward', async () => {
   const app = await renderWithDelayedApp();
   await openFromResults(app);

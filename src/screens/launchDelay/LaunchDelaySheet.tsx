@@ -8,6 +8,7 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { getAppName, LAUNCH_DELAYS_SEC, type LaunchDelaySec } from '../../features/apps/appEntry';
 import { updateAppPreferences } from '../../features/apps/appsThunks';
 import { selectVisibleApp } from '../../features/library/librarySelectors';
+import { toastShown } from '../../features/toast/toastSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLayer } from '../../hooks/useLayer';
 
@@ -19,7 +20,13 @@ export function LaunchDelaySheet({ appId }: { appId: string }) {
   if (!app) return <SelfClosingLayer />;
 
   const saveDelay = async (launchDelaySec: LaunchDelaySec) => {
-    if (await dispatch(updateAppPreferences(appId, { launchDelaySec }))) close();
+    if (!(await dispatch(updateAppPreferences(appId, { launchDelaySec })))) return;
+    const message = t(launchDelaySec === 0 ? 'launchDelay.removed' : 'launchDelay.saved', {
+      name: getAppName(app),
+      seconds: launchDelaySec,
+    });
+    dispatch(toastShown({ message }));
+    close();
   };
 
   return (
