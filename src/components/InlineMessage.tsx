@@ -5,8 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/scales';
-import { AppText } from './AppText';
+import { useTheme } from '../theme/ThemeContext';
+import { AppText, getTextStyle } from './AppText';
 import { Icon } from './Icon';
+
+const TEXT_SIZE = 14;
+const ICON_SIZE = 16;
+const MAX_ICON_SCALE = 1.4;
 
 const TONES = {
   error: { icon: CircleAlert, color: 'danger' },
@@ -23,14 +28,17 @@ interface InlineMessageProps {
 }
 
 export function InlineMessage({ text, tone }: InlineMessageProps) {
+  const theme = useTheme();
   const { icon, color } = TONES[tone];
+  const { lineHeight } = getTextStyle(theme, { size: TEXT_SIZE });
+  const iconSize = ICON_SIZE * Math.min(theme.fontScale, MAX_ICON_SCALE);
   useAnnouncement(tone === 'info' ? null : text);
   return (
     <View style={styles.message}>
-      <View style={styles.icon}>
-        <Icon icon={icon} size={16} color={color} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon icon={icon} size={iconSize} color={color} />
       </View>
-      <AppText size={14} color={color} style={styles.text}>
+      <AppText size={TEXT_SIZE} color={color} style={styles.text}>
         {text}
       </AppText>
     </View>
@@ -44,6 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.sm,
   },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

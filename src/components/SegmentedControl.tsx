@@ -20,6 +20,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value;
+  /** Limits the segments in a row, where wrapping would leave one segment alone. */
+  maxColumnCount?: number;
   onChange: (value: Value) => void;
 }
 
@@ -27,10 +29,13 @@ export function SegmentedControl<Value extends string | number>({
   label,
   segments,
   value,
+  maxColumnCount,
   onChange,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
   const selectedStyle = { backgroundColor: colors.accentSurface, borderColor: colors.accent };
+  // Under 100% in total, so that rounding cannot wrap a row's last segment. `flexGrow` fills the row.
+  const columnStyle = maxColumnCount ? ({ minWidth: `${99 / maxColumnCount}%` } as const) : null;
 
   return (
     <View
@@ -48,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={segment.spokenLabel ?? segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            style={styles.segment}
+            style={[styles.segment, columnStyle]}
           >
             <View style={[styles.face, isSelected && selectedStyle]}>
               {segment.icon && <Icon icon={segment.icon} size={16} color={color} />}

@@ -12,6 +12,8 @@ import { CHAT_TEMPLATES, type ChatTemplate } from '../../features/shortcuts/chat
 import type { ShortcutFormValues } from '../../features/shortcuts/shortcutForm';
 import { pickContact } from '../../features/shortcuts/shortcutsThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { useTheme } from '../../theme/ThemeContext';
 import { FormField } from './FormField';
 
 const CHAT_INPUTS = {
@@ -21,6 +23,9 @@ const CHAT_INPUTS = {
   sms: { labelKey: 'phoneNumber', inputMode: 'tel' },
   link: { labelKey: 'link', inputMode: 'url' },
 } as const satisfies Record<ChatTemplate, object>;
+
+/** The window width that fits every chat template in one row, at font scale 1. */
+const TEMPLATE_ROW_WIDTH = 360;
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -75,6 +80,8 @@ export function ChatFields() {
   const { clearErrors } = useFormContext<ShortcutFormValues>();
   const { field } = useController<ShortcutFormValues, 'chatTemplate'>({ name: 'chatTemplate' });
   const { labelKey, inputMode } = CHAT_INPUTS[field.value];
+  const { contentWidth } = useWindowLayout();
+  const { fontScale } = useTheme();
 
   const handleTemplateChange = (template: ChatTemplate) => {
     field.onChange(template);
@@ -90,6 +97,7 @@ export function ChatFields() {
           label: t(`shortcuts.templates.${value}`),
         }))}
         value={field.value}
+        maxColumnCount={contentWidth < TEMPLATE_ROW_WIDTH * fontScale ? 3 : undefined}
         onChange={handleTemplateChange}
       />
       <FormField
