@@ -34,7 +34,7 @@ export function Button({
   isDisabled = false,
   isBusy = false,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isMonochrome } = useTheme();
   const { background, text } = VARIANTS[variant];
   const textColor = isDisabled ? 'secondaryText' : text;
 
@@ -51,6 +51,8 @@ export function Button({
           { backgroundColor: colors[isDisabled ? 'control' : background] },
         ],
         variant === 'dashed' && [styles.dashed, { borderColor: colors.accent }],
+        // Without red, only an outline tells a destructive button from Cancel.
+        variant === 'danger' && isMonochrome && [styles.outlined, { borderColor: colors.danger }],
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[textColor]} />}
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
   },
   filled: { minHeight: 54, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
+  outlined: { borderWidth: 1 },
   label: { flexShrink: 1 },
 });

@@ -16,11 +16,13 @@ interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
 }
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
-  const { colors, isMonochrome } = useTheme();
+  const { colors, isDark, isMonochrome } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, LAYER_SPRING) }],
   }));
   const thumbColor = isOn && isMonochrome ? colors.onAccent : '#ffffff';
+  // The white thumb needs a contrast of 3:1, which the light theme's `track` lacks.
+  const offTrackColor = isDark ? colors.track : colors.outline;
 
   return (
     <ListRow
@@ -29,7 +31,13 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.track }]}>
+        <View
+          style={[
+            styles.track,
+            { backgroundColor: isOn ? colors.accent : offTrackColor },
+            rowProps.disabled && styles.disabled,
+          ]}
+        >
           <Animated.View style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]} />
         </View>
       }
@@ -43,5 +51,6 @@ const styles = StyleSheet.create({
     padding: TRACK_PADDING,
     borderRadius: RADIUS.full,
   },
+  disabled: { opacity: 0.38 },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.full },
 });
