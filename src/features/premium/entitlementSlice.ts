@@ -35,3 +35,9 @@ export const selectIsPremium = (state: RootState) =>
   isPremium(selectEntitlement(state), selectNowMs(state));
 export const selectPremiumStatus = (state: RootState) =>
   getPremiumStatus(selectEntitlement(state), selectNowMs(state));
+
+/** False while a plan is active, unverified or pending, so that nobody pays twice. */
+export function selectCanBuyPremium(state: RootState): boolean {
+  const status = selectPremiumStatus(state);
+  return status === 'free' || status === 'expired';
+}

@@ -4,12 +4,13 @@ import type { Product } from '../../services/Billing';
 import type { RootState } from '../../store/types';
 import { storeEntitlementReceived } from './entitlementSlice';
 
+export type PaywallProducts = Product[] | 'loading' | 'unreachable';
 export type PaywallOperation = 'purchase' | 'restore';
 export type PaywallNotice =
   'cancelled' | 'refused' | 'unreachable' | 'nothingToRestore' | 'stillPending' | 'restored';
 
 interface PaywallState {
-  products: Product[] | 'loading' | 'unreachable';
+  products: PaywallProducts;
   operation: PaywallOperation | null;
   notice: PaywallNotice | null;
   /** The only entitlement check whose answer still counts. A purchase or restore supersedes it. */

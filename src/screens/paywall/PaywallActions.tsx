@@ -1,26 +1,27 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { InlineMessage } from '../../components/InlineMessage';
-import { Stack } from '../../components/Stack';
-import { selectEntitlement, selectPremiumStatus } from '../../features/premium/entitlementSlice';
-import { selectPaywall } from '../../features/premium/paywallSlice';
+import {
+  selectCanBuyPremium,
+  selectEntitlement,
+  selectIsPremium,
+} from '../../features/premium/entitlementSlice';
+import { selectPaywall, type PaywallNotice } from '../../features/premium/paywallSlice';
 import {
   loadPaywall,
   openSubscriptionPage,
   purchasePlan,
   restorePurchases,
 } from '../../features/premium/premiumThunks';
+import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLayer } from '../../hooks/useLayer';
-import { PRODUCT_IDS, type Plan } from '../../services/Billing';
-import { SPACING } from '../../theme/scales';
-import { PlanOption } from './PlanOption';
-
-const PLANS: Plan[] = ['yearly', 'lifetime'];
+import type { Plan } from '../../services/Billing';
+import { RADIUS, SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
 
 const NOTICE_TONES = {
   cancelled: 'info',
@@ -31,80 +32,59 @@ const NOTICE_TONES = {
   restored: 'success',
 } as const;
 
-function PlanChooser() {
+function NoticeCard({ notice }: { notice: PaywallNotice }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { products, operation } = useAppSelector(selectPaywall);
-  const [chosenPlan, setChosenPlan] = useState<Plan>('lifetime');
-
-  if (products === 'unreachable') {
-    return (
-      <Stack gap="lg">
-        <InlineMessage tone="error" text={t('premium.notices.unreachable')} />
-        <Button label={t('common.retry')} onPress={() => void dispatch(loadPaywall())} />
-      </Stack>
-    );
-  }
-
-  const isLoading = products === 'loading';
-  const getPrice = (plan: Plan) =>
-    isLoading ? undefined : products.find(({ id }) => id === PRODUCT_IDS[plan])?.formattedPrice;
-  // The store leaves out a product that it does not offer in the user's country.
-  const offeredPlans = PLANS.filter((plan) => isLoading || getPrice(plan));
-  const selectedPlan = offeredPlans.includes(chosenPlan)
-    ? chosenPlan
-    : (offeredPlans[0] ?? chosenPlan);
-
+  const { colors } = useTheme();
   return (
-    <Stack gap="lg">
-      <View role="radiogroup" aria-label={t('premium.choosePlan')} style={styles.plans}>
-        {offeredPlans.map((plan) => (
-          <PlanOption
-            key={plan}
-            plan={plan}
-            price={getPrice(plan)}
-            isSelected={plan === selectedPlan}
-            isDisabled={operation === 'purchase'}
-            onSelect={() => setChosenPlan(plan)}
-          />
-        ))}
-      </View>
-      <Button
-        label={t(`premium.plans.${selectedPlan}.buy`)}
-        isDisabled={isLoading || operation === 'restore'}
-        isBusy={operation === 'purchase'}
-        onPress={() => void dispatch(purchasePlan(selectedPlan))}
-      />
-    </Stack>
+    <View style={[styles.notice, { backgroundColor: colors.card }]}>
+      <InlineMessage tone={NOTICE_TONES[notice]} text={t(`premium.notices.${notice}`)} />
+    </View>
   );
 }
 
-export function PaywallActions() {
+function PurchaseButton({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { products, operation } = useAppSelector(selectPaywall);
+
+  if (products === 'unreachable') {
+    return <Button label={t('common.retry')} onPress={() => void dispatch(loadPaywall())} />;
+  }
+  return (
+    <Button
+      label={t(`premium.plans.${plan}.buy`)}
+      isDisabled={products === 'loading' || operation === 'restore'}
+      isBusy={operation === 'purchase'}
+      onPress={() => void dispatch(purchasePlan(plan))}
+    />
+  );
+}
+
+/** The paywall's footer: the outcome of the last store operation, and the buttons. */
+export function PaywallActions({ selectedPlan }: { selectedPlan: Plan }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { close } = useLayer();
-  const status = useAppSelector(selectPremiumStatus);
+  const hasLargeText = useHasLargeText();
+  const isPremium = useAppSelector(selectIsPremium);
+  const canBuy = useAppSelector(selectCanBuyPremium);
   const hasSubscription = useAppSelector(selectEntitlement).status === 'yearly';
-  const { products, operation, notice } = useAppSelector(selectPaywall);
-  const isActive = status === 'yearly' || status === 'lifetime';
-  const canBuy = status === 'free' || status === 'expired';
-  const isNoticeRepeated = notice === 'unreachable' && canBuy && products === 'unreachable';
+  const { products, operation, notice: operationNotice } = useAppSelector(selectPaywall);
+  const notice = operationNotice ?? (canBuy && products === 'unreachable' ? 'unreachable' : null);
 
   return (
-    <Stack>
-      {notice && !isNoticeRepeated && (
-        <InlineMessage tone={NOTICE_TONES[notice]} text={t(`premium.notices.${notice}`)} />
-      )}
-      {canBuy && <PlanChooser />}
+    <>
+      {notice && <NoticeCard notice={notice} />}
+      {canBuy && <PurchaseButton plan={selectedPlan} />}
       {hasSubscription && (
         <Button
           variant="secondary"
-          icon={ExternalLink}
+          icon={hasLargeText ? undefined : ExternalLink}
           label={t('premium.manage')}
           onPress={() => void dispatch(openSubscriptionPage())}
         />
       )}
-      {isActive ? (
+      {isPremium ? (
         <Button label={t('common.done')} onPress={close} />
       ) : (
         <Button
@@ -115,10 +95,10 @@ export function PaywallActions() {
           onPress={() => void dispatch(restorePurchases())}
         />
       )}
-    </Stack>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  plans: { gap: SPACING.sm },
+  notice: { padding: SPACING.sm, paddingTop: 0, borderRadius: RADIUS.input },
 });

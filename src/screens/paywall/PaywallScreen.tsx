@@ -3,7 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Palette from 'lucide-react-native/icons/palette';
 import Type from 'lucide-react-native/icons/type';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,13 +12,18 @@ import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenContent';
-import { selectPremiumStatus } from '../../features/premium/entitlementSlice';
+import { selectCanBuyPremium, selectPremiumStatus } from '../../features/premium/entitlementSlice';
+import { getOffers } from '../../features/premium/offers';
+import { selectPaywall } from '../../features/premium/paywallSlice';
 import { loadPaywall } from '../../features/premium/premiumThunks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { SPACING } from '../../theme/scales';
+import type { Plan } from '../../services/Billing';
+import { COMPACT_WINDOW_HEIGHT, SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
 import { PaywallActions } from './PaywallActions';
+import { PlanChooser } from './PlanChooser';
 
 const BENEFITS = [
   { name: 'fonts', icon: Type },
@@ -27,41 +32,69 @@ const BENEFITS = [
   { name: 'widgets', icon: LayoutGrid },
 ] as const;
 
+function BenefitList({ isDense }: { isDense: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <View style={isDense ? styles.denseBenefits : styles.benefits}>
+      {BENEFITS.map(({ name, icon }) => (
+        <View key={name} style={styles.benefit}>
+          <View>
+            <Icon icon={icon} color="accent" />
+          </View>
+          <AppText variant="row" style={styles.benefitText}>
+            {t(`premium.benefits.${name}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function PaywallScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isCompact } = useWindowLayout();
+  const { height, isCompact } = useWindowLayout();
+  const { fontScale } = useTheme();
   const status = useAppSelector(selectPremiumStatus);
+  const canBuy = useAppSelector(selectCanBuyPremium);
+  const { products, operation } = useAppSelector(selectPaywall);
+  const [chosenPlan, setChosenPlan] = useState<Plan>('lifetime');
+  const offers = getOffers(products);
+  const selectedOffer = offers.find(({ plan }) => plan === chosenPlan) ?? offers[0];
+  const selectedPlan = selectedOffer?.plan ?? chosenPlan;
   const title = t(`premium.paywall.${status}.title`);
+  const isDense = isCompact || height / fontScale < COMPACT_WINDOW_HEIGHT;
 
   useAnnouncement(title);
   useEffect(() => void dispatch(loadPaywall()), [dispatch]);
 
+  const planChooser = canBuy && offers.length > 0 && (
+    <PlanChooser
+      offers={offers}
+      selectedPlan={selectedPlan}
+      isDisabled={operation === 'purchase'}
+      onSelect={setChosenPlan}
+    />
+  );
+
   return (
-    <Screen closeIcon={X} hasGlow>
+    <Screen closeIcon={X} hasGlow footer={<PaywallActions selectedPlan={selectedPlan} />}>
       <ScreenScrollView>
         <View style={styles.introduction}>
-          {!isCompact && <Logo />}
-          <AppText role="heading" variant="title" align="center" style={!isCompact && styles.title}>
+          {!isDense && <Logo />}
+          <AppText role="heading" variant="title" align="center" style={!isDense && styles.title}>
             {title}
           </AppText>
-          <AppText color="secondaryText" align="center">
-            {t(`premium.paywall.${status}.detail`)}
-          </AppText>
-          <View style={isCompact ? styles.compactBenefits : styles.benefits}>
-            {BENEFITS.map(({ name, icon }) => (
-              <View key={name} style={styles.benefit}>
-                <View>
-                  <Icon icon={icon} color="accent" />
-                </View>
-                <AppText variant="row" style={styles.benefitText}>
-                  {t(`premium.benefits.${name}`)}
-                </AppText>
-              </View>
-            ))}
-          </View>
+          {/* Where the content scrolls, the prices come first, in view with the Buy button. */}
+          {isDense && planChooser && <View style={styles.leadingPlans}>{planChooser}</View>}
+          {!(isCompact && planChooser) && (
+            <AppText color="secondaryText" align="center">
+              {t(`premium.paywall.${status}.detail`)}
+            </AppText>
+          )}
+          <BenefitList isDense={isDense} />
         </View>
-        <PaywallActions />
+        {!isDense && <View style={styles.trailingPlans}>{planChooser}</View>}
       </ScreenScrollView>
     </Screen>
   );
@@ -70,8 +103,10 @@ export function PaywallScreen() {
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   title: { marginTop: 20 },
+  leadingPlans: { alignSelf: 'stretch', paddingVertical: SPACING.sm },
+  trailingPlans: { marginBottom: -SPACING.sm },
   benefits: { gap: 18, paddingVertical: SPACING.xl },
-  compactBenefits: { gap: SPACING.sm, paddingVertical: SPACING.lg },
+  denseBenefits: { gap: SPACING.sm, paddingTop: SPACING.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   benefitText: { flexShrink: 1 },
 });

@@ -4,22 +4,23 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CheckCircle } from '../../components/CheckCircle';
 import { ListRow } from '../../components/ListRow';
+import type { Offer } from '../../features/premium/offers';
+import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import type { Plan } from '../../services/Billing';
-import { RADIUS } from '../../theme/scales';
+import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 
-interface PlanOptionProps {
-  plan: Plan;
-  /** Undefined while the prices are loading. */
-  price: string | undefined;
+interface PlanOptionProps extends Offer {
   isSelected: boolean;
   isDisabled: boolean;
   onSelect: () => void;
 }
 
-export function PlanOption({ plan, price, isSelected, isDisabled, onSelect }: PlanOptionProps) {
+function PlanOption({ plan, price, isSelected, isDisabled, onSelect }: PlanOptionProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const name = t(`premium.plans.${plan}.name`);
   const colorStyle = isSelected
     ? { backgroundColor: colors.accentSurface, borderColor: colors.accent }
     : { backgroundColor: colors.card, borderColor: colors.border };
@@ -29,14 +30,13 @@ export function PlanOption({ plan, price, isSelected, isDisabled, onSelect }: Pl
       <ListRow
         role="radio"
         aria-checked={isSelected}
-        title={t(`premium.plans.${plan}.name`)}
+        // A long price in its own column would leave large text too little width.
+        title={hasLargeText && price ? `${name} ${price}` : name}
         subtitle={t(`premium.plans.${plan}.detail`)}
         leading={<CheckCircle isChecked={isSelected} />}
         trailing={
           price ? (
-            <AppText variant="button" maxScale={1.3}>
-              {price}
-            </AppText>
+            !hasLargeText && <AppText variant="button">{price}</AppText>
           ) : (
             <ActivityIndicator
               aria-label={t('premium.loadingPrices')}
@@ -51,6 +51,32 @@ export function PlanOption({ plan, price, isSelected, isDisabled, onSelect }: Pl
   );
 }
 
+interface PlanChooserProps {
+  offers: readonly Offer[];
+  selectedPlan: Plan;
+  isDisabled: boolean;
+  onSelect: (plan: Plan) => void;
+}
+
+export function PlanChooser({ offers, selectedPlan, isDisabled, onSelect }: PlanChooserProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('premium.choosePlan')} style={styles.plans}>
+      {offers.map(({ plan, price }) => (
+        <PlanOption
+          key={plan}
+          plan={plan}
+          price={price}
+          isSelected={plan === selectedPlan}
+          isDisabled={isDisabled}
+          onSelect={() => onSelect(plan)}
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  plans: { gap: SPACING.sm },
   option: { borderWidth: 1, borderRadius: RADIUS.card },
 });
