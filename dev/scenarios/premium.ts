@@ -29,28 +29,29 @@ const pressOnPaywall = (name: string) =>
     await pressControl(name);
   });
 
+/** The preview's monochrome theme starts with a purchase, which would hide the plans. */
+const fromFreePlan: typeof fromFreshInstall = (...steps) =>
+  fromFreshInstall(expireSubscription, ...steps);
+
 export const PREMIUM_SCENARIOS: Scenarios = {
-  premium: fromSampleData(PAYWALL_ROUTE),
-  'premium-loading': fromFreshInstall(
+  premium: fromSampleData(expireSubscription, PAYWALL_ROUTE),
+  'premium-loading': fromFreePlan(
     ({ phone }) => phone.faults.suspendCalls('billing.getProducts'),
     PAYWALL_ROUTE,
   ),
-  'premium-offline': fromFreshInstall(setBillingMode('offline'), PAYWALL_ROUTE),
-  'premium-buying': fromFreshInstall(
+  'premium-offline': fromFreePlan(setBillingMode('offline'), PAYWALL_ROUTE),
+  'premium-buying': fromFreePlan(
     ({ phone }) => phone.faults.suspendCalls('billing.purchase'),
     pressOnPaywall('Buy Lifetime'),
   ),
-  'premium-cancelled': fromFreshInstall(
-    setBillingMode('cancelled'),
-    pressOnPaywall('Buy Lifetime'),
-  ),
-  'premium-refused': fromFreshInstall(setBillingMode('refused'), pressOnPaywall('Buy Lifetime')),
-  'premium-pending': fromFreshInstall(setBillingMode('pending'), pressOnPaywall('Buy Lifetime')),
-  'premium-nothing-to-restore': fromFreshInstall(pressOnPaywall('Restore purchase')),
-  'premium-yearly': fromFreshInstall(buyPlan('yearly'), PAYWALL_ROUTE),
-  'premium-lifetime': fromFreshInstall(buyPlan('lifetime'), PAYWALL_ROUTE),
-  'premium-expired': fromFreshInstall(buyPlan('yearly'), expireSubscription, PAYWALL_ROUTE),
-  'premium-unverified': fromFreshInstall(
+  'premium-cancelled': fromFreePlan(setBillingMode('cancelled'), pressOnPaywall('Buy Lifetime')),
+  'premium-refused': fromFreePlan(setBillingMode('refused'), pressOnPaywall('Buy Lifetime')),
+  'premium-pending': fromFreePlan(setBillingMode('pending'), pressOnPaywall('Buy Lifetime')),
+  'premium-nothing-to-restore': fromFreePlan(pressOnPaywall('Restore purchase')),
+  'premium-yearly': fromFreePlan(buyPlan('yearly'), PAYWALL_ROUTE),
+  'premium-lifetime': fromFreePlan(buyPlan('lifetime'), PAYWALL_ROUTE),
+  'premium-expired': fromFreePlan(buyPlan('yearly'), expireSubscription, PAYWALL_ROUTE),
+  'premium-unverified': fromFreePlan(
     buyPlan('yearly'),
     setBillingMode('offline'),
     ({ phone }) => phone.clock.skipTime(8 * DAY_MS),
