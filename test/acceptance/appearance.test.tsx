@@ -52,6 +52,14 @@ describe('with Premium', () => {
     expect(getTheme(app).isMonochrome).toBe(true);
   });
 
+  test('in Mono, dynamic colour says that it has no effect', async () => {
+    const app = await renderPremiumSettings();
+
+    await pressControl(app, 'radio', 'Mono');
+
+    expect(screen.getByRole('switch', { name: /when the theme is not Mono/ })).toBeOnTheScreen();
+  });
+
   test('each font is listed in its own face, and the chosen one applies everywhere', async () => {
     const app = await renderPremiumSettings();
     await app.pressButton(/^Font\b/);

@@ -2,7 +2,7 @@ export const premium = {
   premium: {
     name: 'Premium',
     unlock: 'Unlock with Premium',
-    previewHint: 'Try it here first. Premium brings it to the whole app.',
+    previewHint: 'Try it before you buy.',
     choosePlan: 'Plan',
     loadingPrices: 'Loading the price',
     restore: 'Restore purchase',

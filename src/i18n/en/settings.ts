@@ -6,6 +6,7 @@ export const settings = {
     themes: { system: 'System', light: 'Light', dark: 'Dark', monochrome: 'Mono' },
     dynamicColor: 'Dynamic colour',
     dynamicColorHint: 'Match your wallpaper',
+    dynamicColorInMonochrome: 'Shows when the theme is not Mono',
     dynamicColorUnavailable: 'Needs Android 12 or later',
     options: {
       font: 'Font',
@@ -82,7 +83,7 @@ export const settings = {
   },
   about: {
     title: 'About',
-    version: 'A T9 launcher for Android · Version {{version}}',
+    version: 'A T9 launcher for Android\nVersion {{version}}',
     licenses: 'Open-source licences',
     privacy: {
       title: 'Privacy',

@@ -9,11 +9,11 @@ import {
   selectSearchOptions,
 } from '../../features/search/searchSelectors';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 
 const SAMPLE_DIGITS = '2';
-const SAMPLE_RESULT_COUNT = 3;
 
 function ignoreKey(): void {}
 
@@ -27,8 +27,10 @@ export function HomePreview({ hasResults, hasKeypad }: HomePreviewProps) {
   const { colors } = useTheme();
   const index = useAppSelector(selectSearchIndex);
   const options = useAppSelector(selectSearchOptions);
+  // A short window must keep the option's controls in view, below the preview.
+  const resultCount = useWindowLayout().isCompact ? 2 : 3;
   const results = hasResults
-    ? searchLibrary(index, SAMPLE_DIGITS, options).slice(0, SAMPLE_RESULT_COUNT)
+    ? searchLibrary(index, SAMPLE_DIGITS, options).slice(0, resultCount)
     : [];
 
   return (

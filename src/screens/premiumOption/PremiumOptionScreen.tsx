@@ -12,6 +12,7 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { selectIsPremium } from '../../features/premium/entitlementSlice';
 import { selectSettings } from '../../features/settings/settingsSelectors';
 import { settingsChanged } from '../../features/settings/settingsSlice';
+import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { selectAppearance } from '../../features/system/systemSlice';
 import { useScrollToEndOnKeyboard } from '../../features/system/useScrollToEndOnKeyboard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -30,6 +31,7 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
   const isPremium = useAppSelector(selectIsPremium);
   const settings = useAppSelector(selectSettings);
   const appearance = useAppSelector(selectAppearance);
+  const hasLargeText = useHasLargeText();
   const scrollViewRef = useScrollToEndOnKeyboard();
   const [draft, setDraft] = useState<Partial<ThemeOptions>>(
     option === 'monochrome' ? { theme: 'monochrome' } : {},
@@ -47,7 +49,7 @@ export function PremiumOptionScreen({ option }: { option: PremiumOption }) {
       footer={
         !isPremium && (
           <Button
-            icon={Sparkles}
+            icon={hasLargeText ? undefined : Sparkles}
             label={t('premium.unlock')}
             onPress={() => openRoute({ name: 'paywall' })}
           />

@@ -12,13 +12,11 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { selectIsPremium } from '../../features/premium/entitlementSlice';
 import { selectSettings } from '../../features/settings/settingsSelectors';
 import { settingsChanged } from '../../features/settings/settingsSlice';
+import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { selectAppearance } from '../../features/system/systemSlice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { THEME_NAMES, type ThemeName } from '../../theme/createTheme';
 import { SPACING } from '../../theme/scales';
-
-/** Above it, a value or badge beside a row's title leaves the title too little width. */
-const MAX_INLINE_DETAIL_FONT_SCALE = 1.3;
 
 export function AppearanceSection() {
   const { t } = useTranslation();
@@ -26,8 +24,8 @@ export function AppearanceSection() {
   const openRoute = useOpenRoute();
   const settings = useAppSelector(selectSettings);
   const isPremium = useAppSelector(selectIsPremium);
-  const { paletteColor, fontScale } = useAppSelector(selectAppearance);
-  const hasSystemPalette = paletteColor !== null;
+  const hasSystemPalette = useAppSelector(selectAppearance).paletteColor !== null;
+  const hasLargeText = useHasLargeText();
   const isLocked = (theme: ThemeName) => theme === 'monochrome' && !isPremium;
 
   const handleThemeChange = (theme: ThemeName) => {
@@ -35,9 +33,15 @@ export function AppearanceSection() {
     else dispatch(settingsChanged({ theme }));
   };
 
+  const getDynamicColorHint = () => {
+    if (!hasSystemPalette) return t('settings.dynamicColorUnavailable');
+    if (settings.theme === 'monochrome') return t('settings.dynamicColorInMonochrome');
+    return t('settings.dynamicColorHint');
+  };
+
   const getDetailProps = (value: string) => {
-    if (fontScale > MAX_INLINE_DETAIL_FONT_SCALE)
-      return { subtitle: isPremium ? value : t('premium.name') };
+    // A value or badge beside a large title leaves the title too little width.
+    if (hasLargeText) return { subtitle: isPremium ? value : t('premium.name') };
     return isPremium
       ? { value }
       : { trailing: <Badge icon={Sparkles} label={t('premium.name')} /> };
@@ -65,16 +69,13 @@ export function AppearanceSection() {
               icon: isLocked(value) ? Sparkles : undefined,
             }))}
             value={settings.theme}
+            maxColumnCount={hasLargeText ? 2 : undefined}
             onChange={handleThemeChange}
           />
         </View>
         <SwitchRow
           title={t('settings.dynamicColor')}
-          subtitle={
-            hasSystemPalette
-              ? t('settings.dynamicColorHint')
-              : t('settings.dynamicColorUnavailable')
-          }
+          subtitle={getDynamicColorHint()}
           disabled={!hasSystemPalette}
           isOn={settings.dynamicColor && hasSystemPalette}
           onChange={(dynamicColor) => dispatch(settingsChanged({ dynamicColor }))}

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { PERMISSION_ICONS } from '../../features/permissions/permissionIcons';
 import { selectIsGranted } from '../../features/permissions/permissionsSlice';
+import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { PERMISSION_NAMES, type PermissionName } from '../../services/Permissions';
 
@@ -15,6 +16,7 @@ function PermissionRow({ permission }: { permission: PermissionName }) {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const isGranted = useAppSelector((state) => selectIsGranted(state, permission));
+  const hasLargeText = useHasLargeText();
   const title = t(`permissions.${permission}.name`);
   const status = isGranted ? t('common.on') : t('common.off');
 
@@ -23,7 +25,7 @@ function PermissionRow({ permission }: { permission: PermissionName }) {
       aria-label={`${title}, ${status}`}
       icon={PERMISSION_ICONS[permission]}
       title={title}
-      value={status}
+      {...(hasLargeText ? { subtitle: status } : { value: status })}
       trailing={isGranted && <Icon icon={Check} size={18} color="accent" />}
       hasChevron={!isGranted}
       onPress={() => openRoute({ name: 'permission', permission })}

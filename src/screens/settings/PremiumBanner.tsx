@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GlyphTile } from '../../components/AppIcon';
 import { ListRow } from '../../components/ListRow';
@@ -19,23 +19,24 @@ export function PremiumBanner() {
   const status = useAppSelector(selectPremiumStatus);
 
   return (
-    <GradientView
-      colors={[colors.accentSurface, colors.card]}
-      start={{ x: 0, y: 0.5 }}
-      end={{ x: 0.8, y: 0.5 }}
-      style={styles.banner}
-    >
-      <ListRow
-        title={t(`premium.banner.${status}.title`)}
-        subtitle={t(`premium.banner.${status}.detail`)}
-        leading={<GlyphTile icon={Sparkles} size={38} />}
-        hasChevron
-        onPress={() => openRoute({ name: 'paywall' })}
-      />
-    </GradientView>
+    <View style={[styles.banner, { borderColor: colors.border }]}>
+      <GradientView
+        colors={[colors.accentSurface, colors.card]}
+        start={{ x: 0, y: 0.5 }}
+        end={{ x: 0.8, y: 0.5 }}
+      >
+        <ListRow
+          title={t(`premium.banner.${status}.title`)}
+          subtitle={t(`premium.banner.${status}.detail`)}
+          leading={<GlyphTile icon={Sparkles} size={38} />}
+          hasChevron
+          onPress={() => openRoute({ name: 'paywall' })}
+        />
+      </GradientView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { overflow: 'hidden', borderRadius: RADIUS.card },
+  banner: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.card },
 });
