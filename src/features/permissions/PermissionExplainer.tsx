@@ -12,7 +12,9 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { PermissionName } from '../../services/Permissions';
-import { SPACING } from '../../theme/scales';
+import { RADIUS, SPACING } from '../../theme/scales';
+import { useTheme } from '../../theme/ThemeContext';
+import { useHasLargeText } from '../settings/useHasLargeText';
 import { PERMISSION_ICONS } from './permissionIcons';
 import { selectIsGranted } from './permissionsSlice';
 import { requestPermission } from './permissionsThunks';
@@ -31,10 +33,13 @@ interface PermissionExplainerProps {
 /** Says why a permission is needed, asks for it, and shows the result. It is also the accessibility disclosure. */
 export function PermissionExplainer({ name, doneLabel, onDone }: PermissionExplainerProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const isGranted = useAppSelector((state) => selectIsGranted(state, name));
   const [wasRequested, setWasRequested] = useState(false);
   const { isCompact } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const isDense = isCompact || hasLargeText;
   const title = t(`permissions.${name}.title`);
   useAnnouncement(title);
 
@@ -47,8 +52,13 @@ export function PermissionExplainer({ name, doneLabel, onDone }: PermissionExpla
     // The buttons scroll too, so that on a short window the reason is read before they are reached.
     <ScreenScrollView>
       <View style={styles.content}>
-        {!isCompact && <IconCircle icon={PERMISSION_ICONS[name]} tone="accent" size={72} />}
-        <AppText role="heading" variant={isCompact ? 'title' : 'hero'} style={styles.title}>
+        {!isDense && (
+          // The circle's fill is the colour of the screen's glow, so it needs an edge.
+          <View style={[styles.iconRing, { borderColor: colors.accent }]}>
+            <IconCircle icon={PERMISSION_ICONS[name]} tone="accent" size={72} />
+          </View>
+        )}
+        <AppText role="heading" variant={isDense ? 'title' : 'hero'} style={styles.title}>
           {title}
         </AppText>
         <AppText size={16}>{t(`permissions.${name}.reason`)}</AppText>
@@ -83,6 +93,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     paddingBottom: SPACING.lg,
   },
+  iconRing: { alignSelf: 'flex-start', borderWidth: 1, borderRadius: RADIUS.full },
   title: { marginTop: SPACING.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });
