@@ -97,7 +97,8 @@ export function KeypadStep({ onDone }: { onDone: () => void }) {
 
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.md, paddingHorizontal: 20 },
-  spacious: { paddingTop: SPACING.lg },
-  demo: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.md },
+  spacious: { marginTop: 'auto', paddingTop: SPACING.lg },
+  // The limit keeps the introduction near the keypad on a tablet.
+  demo: { flex: 1, maxHeight: 600, justifyContent: 'flex-end', paddingHorizontal: SPACING.md },
   footer: { padding: SPACING.lg, paddingBottom: SPACING.sm },
 });

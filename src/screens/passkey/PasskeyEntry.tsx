@@ -78,7 +78,8 @@ export function PasskeyEntry({
 
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
-  spacious: { paddingTop: SPACING.xl },
+  // The limit keeps the dots near the keypad on a tablet.
+  spacious: { maxHeight: 440, marginTop: 'auto', paddingTop: SPACING.xl },
   icon: { marginBottom: SPACING.md },
   actions: {
     flexDirection: 'row',
