@@ -76,7 +76,7 @@ function InvalidFile({ problem }: { problem: BackupProblem }) {
           icon={FileX}
           tone="danger"
           title={t('backup.invalid')}
-          message={`${reason} ${t('backup.nothingChanged')}`}
+          message={`${reason}\n${t('backup.nothingChanged')}`}
         />
       </ScreenScrollView>
     </Screen>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -28,15 +29,22 @@ function SummaryCard({ summary }: { summary: RestoreSummary }) {
   const { t } = useTranslation();
   return (
     <Card>
-      {COUNT_NAMES.map((name) => (
-        <ListRow
-          key={name}
-          testID={`restore-${name}`}
-          title={t(`backup.summary.${name}`)}
-          color={name === 'skippedCount' && summary[name] > 0 ? 'warning' : 'text'}
-          value={String(summary[name])}
-        />
-      ))}
+      {COUNT_NAMES.map((name) => {
+        const color = name === 'skippedCount' && summary[name] > 0 ? 'warning' : 'text';
+        return (
+          <ListRow
+            key={name}
+            testID={`restore-${name}`}
+            title={t(`backup.summary.${name}`)}
+            color={color}
+            trailing={
+              <AppText variant="row" weight="SemiBold" color={color}>
+                {summary[name]}
+              </AppText>
+            }
+          />
+        );
+      })}
     </Card>
   );
 }
