@@ -18,12 +18,12 @@ interface LocatedValue {
 }
 
 function locateValues<Item>(
-  list: string,
+  arrayName: string,
   items: Item[],
   field: keyof Item & string,
 ): LocatedValue[] {
   return items.map((item, index) => ({
-    path: `${list}[${index}].${field}`,
+    path: `${arrayName}[${index}].${field}`,
     value: item[field] as LocatedValue['value'],
   }));
 }

@@ -21,9 +21,9 @@ export const HIDDEN_KEYS_MIRROR_KEY = 'hiddenPackages';
 /** Null when the copy is missing or unreadable. */
 type StoredCopy = string[] | null;
 
-async function parseCopy(reading: Promise<string | null>): Promise<StoredCopy> {
+async function parseCopy(textPromise: Promise<string | null>): Promise<StoredCopy> {
   try {
-    const text = await reading;
+    const text = await textPromise;
     return text === null ? null : z.array(z.string()).parse(JSON.parse(text));
   } catch (error) {
     logError('Reading the hidden set', error);
