@@ -7,7 +7,7 @@ const MAX_LOCKOUT_MS = 30 * MINUTE_MS;
 
 export interface FailureRecord {
   failedAttempts: number;
-  /** On the monotonic clock, which the user cannot change. */
+  /** On the monotonic clock, which the user cannot change. Null once its lockout has ended. */
   lastFailureAt: MonotonicTime | null;
 }
 
@@ -17,6 +17,11 @@ export function getLockoutDurationMs(failedAttempts: number): number {
   if (failedAttempts < ATTEMPTS_BEFORE_LOCKOUT) return 0;
   const doublingCount = failedAttempts - ATTEMPTS_BEFORE_LOCKOUT;
   return Math.min(FIRST_LOCKOUT_MS * 2 ** doublingCount, MAX_LOCKOUT_MS);
+}
+
+/** True from the failure that starts a lockout until the end of that lockout is stored. */
+export function hasStoredLockout({ failedAttempts, lastFailureAt }: FailureRecord): boolean {
+  return lastFailureAt !== null && failedAttempts >= ATTEMPTS_BEFORE_LOCKOUT;
 }
 
 export function getLockoutRemainingMs(record: FailureRecord, now: MonotonicTime): number {

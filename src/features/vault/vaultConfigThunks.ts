@@ -1,5 +1,6 @@
 import type { AsyncThunk } from '../../store/types';
 import { logError } from '../../utils/logError';
+import { getLockoutRemainingMs, hasStoredLockout } from './lockout';
 import { readVaultConfig, VAULT_CONFIG_KEY, type VaultConfig } from './vaultConfig';
 import { passkeyStateChanged, selectHasHiddenPackages, type PasskeyState } from './vaultSlice';
 
@@ -42,4 +43,15 @@ export const updateVaultConfig =
     writeQueue.run(async () => {
       const config = await readVaultConfig(secureStorage);
       if (config) await dispatch(saveVaultConfig({ ...config, ...fields }));
+    });
+
+/** Keeps `failedAttempts`, so that the next failure still doubles the lockout. */
+export const clearExpiredLockout =
+  (): AsyncThunk =>
+  (dispatch, _getState, { clock, secureStorage, writeQueue }) =>
+    writeQueue.run(async () => {
+      const config = await readVaultConfig(secureStorage);
+      if (!config || !hasStoredLockout(config)) return;
+      if (getLockoutRemainingMs(config, clock.getMonotonicTime()) > 0) return;
+      await dispatch(saveVaultConfig({ ...config, lastFailureAt: null }));
     });
