@@ -2,7 +2,8 @@ import { memo } from 'react';
 
 import { CardSegment } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { CodeBadge } from './CodeBadge';
+import { useHasLargeText } from '../settings/useHasLargeText';
+import { CodeBadge, formatLabelCode } from './CodeBadge';
 import { getItemDetail, getItemSpokenLabel } from './getItemDetail';
 import { ItemIcon } from './ItemIcon';
 import type { LibraryItem } from './libraryItem';
@@ -24,15 +25,21 @@ export const ItemRow = memo(function ItemRow({
   onPress,
   onLongPress,
 }: ItemRowProps) {
+  // With large text, the name needs the badge's width.
+  const isCodeInSubtitle = useHasLargeText();
+  const details = [
+    isCodeInSubtitle && formatLabelCode(item.label),
+    subtitle ?? getItemDetail(item),
+  ];
   return (
     <CardSegment index={index} count={count}>
       <ListRow
         aria-label={getItemSpokenLabel(item)}
         title={item.label}
-        subtitle={subtitle ?? getItemDetail(item)}
+        subtitle={details.filter(Boolean).join(' · ')}
         maxLines={1}
         leading={<ItemIcon item={item} />}
-        trailing={<CodeBadge label={item.label} />}
+        trailing={!isCodeInSubtitle && <CodeBadge label={item.label} />}
         onPress={() => onPress(item)}
         onLongPress={onLongPress && (() => onLongPress(item))}
       />

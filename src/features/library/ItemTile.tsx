@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { SpringPressable } from '../../components/SpringPressable';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 import { LABEL_FONT_SIZES } from '../../theme/typography';
@@ -13,6 +14,7 @@ import { useItemHandlers } from './useItemHandlers';
 /** A pinned item, or an app in an open folder. It is a quarter of its row wide. */
 export function ItemTile({ item }: { item: LibraryItem }) {
   const { labelSize } = useTheme();
+  const { isCompact } = useWindowLayout();
   const { onPress, onLongPress } = useItemHandlers();
   return (
     <SpringPressable
@@ -26,7 +28,7 @@ export function ItemTile({ item }: { item: LibraryItem }) {
       <AppText
         variant="detail"
         size={LABEL_FONT_SIZES[labelSize].pin}
-        maxScale={1.3}
+        maxScale={isCompact ? 1.1 : 1.3}
         align="center"
         numberOfLines={1}
         style={styles.label}
@@ -38,6 +40,12 @@ export function ItemTile({ item }: { item: LibraryItem }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '25%', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  tile: {
+    width: '25%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: 2,
+  },
   label: { alignSelf: 'stretch' },
 });
