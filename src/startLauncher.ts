@@ -15,6 +15,7 @@ import { storedDataLoaded } from './features/storage/storageSlice';
 import { startSystem } from './features/system/systemEffects';
 import { startToasts } from './features/toast/toastEffects';
 import { loadHiddenKeys } from './features/vault/hiddenKeysThunks';
+import { startVault } from './features/vault/vaultEffects';
 import { startWidgets } from './features/widgets/widgetsEffects';
 import type { Services } from './services/Services';
 import { createAppStore, type AppStore } from './store/createAppStore';
@@ -40,6 +41,7 @@ const FEATURE_STARTERS = [
   startPomodoro,
   startWidgets,
   startPremium,
+  startVault,
 ];
 
 /** Creates the store and starts everything that runs without a screen. */

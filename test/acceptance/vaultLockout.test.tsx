@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { INCORRECT_PASSKEY } from '../../dev/scenarios/samplePasskey';
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
+import type { RenderedLauncher } from '../renderLauncher';
 import {
   enterPasskey,
   failAttempts,
@@ -16,6 +17,12 @@ async function renderAfterFailures(attemptCount: number) {
   await openPasskeyScreen(app);
   await failAttempts(app, attemptCount);
   return app;
+}
+
+async function rebootAndOpenPasskeyScreen(app: RenderedLauncher): Promise<void> {
+  await app.runAction(app.phone.reboot);
+  await app.restartProcess();
+  await openPasskeyScreen(app);
 }
 
 test('acceptance check 6: five wrong passkeys block entry for 60 s, with a countdown', async () => {
@@ -75,12 +82,44 @@ test('the lockout continues across a restart', async () => {
 test('after a reboot, the lockout counts from the boot', async () => {
   const app = await renderAfterFailures(5);
 
-  await app.runAction(app.phone.reboot);
-  await app.restartProcess();
-  await openPasskeyScreen(app);
+  await rebootAndOpenPasskeyScreen(app);
 
   // The simulated boot takes 20 s.
   expect(screen.getByText('Try again in 0:40')).toBeOnTheScreen();
+});
+
+test.each<[string, (app: RenderedLauncher) => Promise<void>]>([
+  ['on Home', (app) => app.advanceTime(MINUTE_MS)],
+  [
+    'in the background',
+    ({ phone, runAction }) =>
+      runAction(() => phone.window.runInBackground(() => phone.clock.skipTime(MINUTE_MS))),
+  ],
+  [
+    'in a later process',
+    async (app) => {
+      await app.restartProcess();
+      await app.advanceTime(MINUTE_MS);
+    },
+  ],
+])('a reboot does not repeat a lockout that ended %s', async (_name, waitForLockoutEnd) => {
+  const app = await renderAfterFailures(5);
+  await app.pressHome();
+  await waitForLockoutEnd(app);
+
+  await rebootAndOpenPasskeyScreen(app);
+
+  expect(screen.getByText('Enter your passkey')).toBeOnTheScreen();
+});
+
+test('a failure after an ended lockout and a reboot doubles the lockout', async () => {
+  const app = await renderAfterFailures(5);
+  await app.advanceTime(MINUTE_MS);
+  await rebootAndOpenPasskeyScreen(app);
+
+  await failAttempts(app, 1);
+
+  expect(screen.getByText('Try again in 2:00')).toBeOnTheScreen();
 });
 
 test.each([DAY_MS, -DAY_MS])('a clock change of %i ms leaves the lockout', async (deltaMs) => {
