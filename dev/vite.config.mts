@@ -2,6 +2,8 @@ import { transformAsync } from '@babel/core';
 import path from 'node:path';
 import { defineConfig, type Plugin } from 'vite';
 
+import { createIconServer } from './iconServer.mjs';
+
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
 const HOST = '127.0.0.1';
 
@@ -49,7 +51,7 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     cacheDir: path.join(PROJECT_ROOT, 'node_modules/.vite'),
     define,
-    plugins: [createWorkletsPlugin()],
+    plugins: [createWorkletsPlugin(), createIconServer()],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
       rolldownOptions: {

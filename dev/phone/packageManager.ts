@@ -4,7 +4,7 @@ import {
   type PackageEvent,
   type PackageRef,
 } from '../../src/services/AppCatalog';
-import { createIconUri, createMonochromeIconUri, type GlyphName } from './appIcons';
+import { createIconUri, type GlyphName } from './appIcons';
 import { createEmitter, type PhoneContext } from './PhoneContext';
 
 export const WORK_PROFILE_ID = 10;
@@ -66,13 +66,14 @@ export function isSamePackage(first: PackageRef, second: PackageRef): boolean {
 }
 
 export function getMainActivity(installed: InstalledPackage): InstalledApp {
-  const { glyph, color, profileId } = installed;
+  const { glyph, color, profileId, packageName: name } = installed;
+  const hasWorkBadge = profileId !== PERSONAL_PROFILE_ID;
   return {
     ...toPackageRef(installed),
     activityName: installed.activityName,
     label: installed.label,
-    iconUri: createIconUri(glyph, color, profileId !== PERSONAL_PROFILE_ID),
-    monochromeIconUri: installed.hasMonochromeIcon ? createMonochromeIconUri(glyph) : null,
+    iconUri: createIconUri(name, { glyph, color, hasWorkBadge }),
+    monochromeIconUri: installed.hasMonochromeIcon ? createIconUri(name, { glyph }) : null,
     isSystemApp: installed.isSystemApp,
   };
 }

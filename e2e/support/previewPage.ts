@@ -9,7 +9,10 @@ const MAX_ANIMATION_MS = 2500;
 /** The preview's query parameters, as listed in docs/preview.md. */
 export type PreviewQuery = Record<string, string>;
 
-/** Resolves when the page has stopped changing, or after `MAX_ANIMATION_MS` for a looping animation. */
+/**
+ * Resolves when the page has stopped changing, or after `MAX_ANIMATION_MS` for a looping animation,
+ * and its images have loaded.
+ */
 export async function waitForAnimations(page: Page): Promise<void> {
   await page.evaluate(
     async ([idlePeriodMs, maxDurationMs]) => {
@@ -25,6 +28,7 @@ export async function waitForAnimations(page: Page): Promise<void> {
         if (idleFrameCount >= 4 && performance.now() - changedAt >= idlePeriodMs) break;
       }
       observer.disconnect();
+      await Promise.allSettled([...document.images].map((image) => image.decode()));
     },
     [IDLE_PERIOD_MS, MAX_ANIMATION_MS] as const,
   );

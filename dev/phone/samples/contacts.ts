@@ -9,10 +9,14 @@ interface Contact extends PickedContact {
 export const SAMPLE_CONTACTS: Contact[] = [
   { name: 'Dentist', phoneNumber: '020 7946 0321', photoUri: null },
   { name: 'Garage', phoneNumber: '(0161) 496-0754', photoUri: null },
-  { name: 'Home', phoneNumber: '+44 (20) 7946-0000', photoUri: createIconUri('House', '#159c8c') },
+  {
+    name: 'Home',
+    phoneNumber: '+44 (20) 7946-0000',
+    photoUri: createIconUri('home', { glyph: 'House', color: '#159c8c' }),
+  },
   {
     name: 'Office',
     phoneNumber: '+44 7700 900123',
-    photoUri: createIconUri('Building', '#5560e8'),
+    photoUri: createIconUri('office', { glyph: 'Building', color: '#5560e8' }),
   },
 ];

@@ -1,7 +1,7 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
 
 import type { WidgetViewProps } from '../../../src/services/NativeViews';
-import { createMonochromeIconUri } from '../appIcons';
+import { createIconUri } from '../appIcons';
 import type { SampleWidget } from '../samples/widgets';
 import { GradientView } from './GradientView';
 
@@ -29,7 +29,7 @@ export function SampleWidgetView({ widget, style }: SampleWidgetViewProps) {
           <Text style={styles.detail}>{detail}</Text>
         </View>
       </View>
-      {glyph && <Image source={{ uri: createMonochromeIconUri(glyph) }} style={styles.glyph} />}
+      {glyph && <Image source={{ uri: createIconUri(glyph, { glyph }) }} style={styles.glyph} />}
     </GradientView>
   );
 }
