@@ -29,13 +29,33 @@ function getTextProps(text: string): unknown {
     .map(({ props }) => props.style as unknown)[0];
 }
 
-test('each key press is one React commit', async () => {
-  const { pressDigits, advanceTime, handleCommit } = await renderWithProfiler();
+test("the first key press commits its results before the keypad's change", async () => {
+  const { pressDigits, handleCommit } = await renderWithProfiler();
+  const commits: { hasResults: boolean; hasOkKey: boolean }[] = [];
+  handleCommit.mockImplementation(() =>
+    commits.push({
+      hasResults: screen.queryAllByTestId('result', { includeHiddenElements: true }).length > 0,
+      hasOkKey: screen.queryByText('OK') !== null,
+    }),
+  );
 
-  await pressDigits('2252');
+  await pressDigits('2');
+
+  expect(commits).toEqual([
+    { hasResults: true, hasOkKey: false },
+    { hasResults: true, hasOkKey: true },
+  ]);
+});
+
+test('each further key press is one React commit', async () => {
+  const { pressDigits, advanceTime, handleCommit } = await renderWithProfiler();
+  await pressDigits('2');
+  handleCommit.mockClear();
+
+  await pressDigits('252');
   await advanceTime(1000);
 
-  expect(handleCommit).toHaveBeenCalledTimes(4);
+  expect(handleCommit).toHaveBeenCalledTimes(3);
 });
 
 test.each([

@@ -1,16 +1,16 @@
 import { useCallback } from 'react';
 
 import { Keypad } from '../../components/keypad/Keypad';
-import { selectHasInput } from '../../features/search/searchSelectors';
 import { inputCleared } from '../../features/search/searchSlice';
 import { pressHomeKey } from '../../features/search/searchThunks';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import type { KeypadKey } from '../../services/LauncherWindow';
+import { useDeferredHasInput } from './useDeferredHasInput';
 
 export function HomeKeypad() {
   const dispatch = useAppDispatch();
-  const hasInput = useAppSelector(selectHasInput);
+  const hasInput = useDeferredHasInput();
   const handleKeyPress = useCallback((key: KeypadKey) => dispatch(pressHomeKey(key)), [dispatch]);
   const handleClear = useCallback(() => void dispatch(inputCleared()), [dispatch]);
   useHardwareKeys(handleKeyPress);

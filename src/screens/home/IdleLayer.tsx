@@ -12,6 +12,7 @@ import { MediaCapsule } from './MediaCapsule';
 import { PinnedRow } from './PinnedRow';
 import { StatusChip } from './StatusChip';
 import { TimerChip } from './TimerChip';
+import { useDeferredHasInput } from './useDeferredHasInput';
 
 const IdleContent = memo(function IdleContent() {
   const [clockArea, handleClockAreaLayout] = useMeasuredSize();
@@ -38,8 +39,9 @@ const IdleContent = memo(function IdleContent() {
 /** Home with an empty input. It stays mounted while typing, so the first key has less to do. */
 export function IdleLayer() {
   const hasInput = useAppSelector(selectHasInput);
+  const isInert = useDeferredHasInput();
   return (
-    <InertView isInert={hasInput} style={[StyleSheet.absoluteFill, hasInput && styles.hidden]}>
+    <InertView isInert={isInert} style={[StyleSheet.absoluteFill, hasInput && styles.hidden]}>
       <IdleContent />
     </InertView>
   );

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Keypad } from '../../components/keypad/Keypad';
 import { selectVisibleApps } from '../../features/apps/appsSelectors';
+import { NoMatch } from '../../features/search/NoMatch';
 import { SearchResults } from '../../features/search/SearchResults';
 import {
   searchLibrary,
@@ -78,7 +79,7 @@ export function KeypadStep({ onDone }: { onDone: () => void }) {
           <SearchResults
             digits={digits}
             results={searchLibrary(index, digits, options).slice(0, 3)}
-            noMatchHint={t('home.noMatchHint')}
+            noMatch={<NoMatch digits={digits} hint={t('home.noMatchHint')} />}
           />
         )}
         <Keypad
