@@ -161,7 +161,7 @@ describe('with a hidden app', () => {
 
 describe('with a launch delay', () => {
   async function renderWithDelayedApp(appName: string, apps = SHORTCUT_APPS) {
-    const app = await renderWithShortcuts([CHAT_SHORTCUT], { apps });
+    const app = await renderWithShortcuts([CALL_SHORTCUT, CHAT_SHORTCUT, WEB_SHORTCUT], { apps });
     const { id } = app.getAppEntry(appName);
     await app.runAction(() => app.dispatch(updateAppPreferences(id, { launchDelaySec: 5 })));
     return app;
@@ -186,6 +186,19 @@ describe('with a launch delay', () => {
 
     expect(await launchShortcut(app, CHAT_SHORTCUT)).toBeNull();
     expect(screen.getByText('Still want Business Chat?')).toBeOnTheScreen();
+  });
+
+  test('a web shortcut waits for the delay of the app that opens it', async () => {
+    const app = await renderWithDelayedApp('Browser');
+
+    expect(await launchShortcut(app, WEB_SHORTCUT)).toBeNull();
+    expect(screen.getByText('Still want Browser?')).toBeOnTheScreen();
+  });
+
+  test('a call never waits', async () => {
+    const app = await renderWithDelayedApp('Phone');
+
+    expect((await launchShortcut(app, CALL_SHORTCUT))?.label).toBe('Phone');
   });
 
   test("another app's delay does not apply to a chat shortcut", async () => {

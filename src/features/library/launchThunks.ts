@@ -5,7 +5,7 @@ import { getAppName, type AppEntry } from '../apps/appEntry';
 import { routeOpened } from '../navigation/navigationSlice';
 import { inputCleared } from '../search/searchSlice';
 import { selectSettings } from '../settings/settingsSelectors';
-import { findDelayedChatApp, openShortcut } from '../shortcuts/openShortcut';
+import { findDelayedLinkApp, openShortcut } from '../shortcuts/openShortcut';
 import type { Shortcut } from '../shortcuts/shortcut';
 import { recordChange } from '../storage/commitChange';
 import { showToastOnFailure } from '../toast/toastThunks';
@@ -57,10 +57,12 @@ export const launchShortcut =
     if (await dispatch(openShortcut(shortcut))) await dispatch(completeLaunch(shortcut.id));
   };
 
-const openChatShortcut =
+const openShortcutAfterDelay =
   (shortcut: Shortcut): AsyncThunk =>
   async (dispatch) => {
-    const lookup = dispatch(findDelayedChatApp(shortcut.target));
+    // A call may be urgent, so it never waits.
+    if (shortcut.type === 'call') return dispatch(launchShortcut(shortcut));
+    const lookup = dispatch(findDelayedLinkApp(shortcut.type, shortcut.target));
     if (!(await dispatch(showToastOnFailure(lookup, i18n.t('shortcuts.errors.noHandler'))))) return;
     const delayedApp = await lookup;
     if (!delayedApp) return dispatch(launchShortcut(shortcut));
@@ -79,8 +81,7 @@ export const openItem =
         dispatch(routeOpened({ name: 'launchCountdown', appId: item.id }));
         return;
       case 'shortcut':
-        if (item.shortcut.type === 'chat') return dispatch(openChatShortcut(item.shortcut));
-        return dispatch(launchShortcut(item.shortcut));
+        return dispatch(openShortcutAfterDelay(item.shortcut));
       case 'folder':
         dispatch(inputCleared());
         dispatch(routeOpened({ name: 'folderContent', folderId: item.id }));

@@ -14,11 +14,11 @@ export const findLinkRouting =
   async (_dispatch, getState, { links }) =>
     getLinkRouting(type, await links.findHandlers(link), selectIsPackageHidden(getState()));
 
-/** An app with a launch delay that the chat `link` may open. Android does not say which it would pick. */
-export const findDelayedChatApp =
-  (link: string): AsyncThunk<AppEntry | undefined> =>
+/** An app with a launch delay that `link` may open. Android does not say which it would pick. */
+export const findDelayedLinkApp =
+  (type: LinkType, link: string): AsyncThunk<AppEntry | undefined> =>
   async (dispatch, getState) => {
-    const { candidatePackages, canSystemResolve } = await dispatch(findLinkRouting('chat', link));
+    const { candidatePackages, canSystemResolve } = await dispatch(findLinkRouting(type, link));
     const packageNames = canSystemResolve ? candidatePackages : candidatePackages.slice(0, 1);
     return selectVisibleApps(getState()).find(
       ({ profileId, packageName, launchDelaySec }) =>
