@@ -78,6 +78,13 @@ export function createFakePermissions(
     );
   }
 
+  function showSettingsPage(title: string): void {
+    void dialogs.showDialog(
+      { kind: 'systemSettings', layout: 'page', title, options: [] },
+      () => {},
+    );
+  }
+
   function showRestrictedSettingNotice(): void {
     state.hasRefusedRestrictedSetting = true;
     void dialogs.showDialog(
@@ -128,13 +135,8 @@ export function createFakePermissions(
     },
 
     openLauncherAppInfo: async () => showLauncherAppInfo(),
-
-    async openSystemSettings() {
-      void dialogs.showDialog(
-        { kind: 'systemSettings', layout: 'page', title: 'Android settings', options: [] },
-        () => {},
-      );
-    },
+    openSystemSettings: async () => showSettingsPage('Android settings'),
+    openWallpaperSettings: async () => showSettingsPage('Wallpaper'),
   };
 
   const controls = {

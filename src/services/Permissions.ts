@@ -23,4 +23,5 @@ export interface Permissions {
   /** The page whose menu has "Allow restricted settings". */
   openLauncherAppInfo(): Promise<void>;
   openSystemSettings(): Promise<void>;
+  openWallpaperSettings(): Promise<void>;
 }

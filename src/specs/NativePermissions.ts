@@ -17,7 +17,8 @@ export type SettingsPage =
   | 'notificationAccess'
   | 'accessibility'
   | 'notifications'
-  | 'exactAlarms';
+  | 'exactAlarms'
+  | 'wallpaper';
 
 export interface Spec extends TurboModule {
   getGrants(): Promise<PermissionGrants>;

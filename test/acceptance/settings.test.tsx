@@ -129,3 +129,11 @@ test('with one corrupt stored value the app starts, says so, and only that value
   expect(getSwitch(/Learning/)).toBeChecked();
   expect(getSwitch(/Quick Open/)).toBeChecked();
 });
+
+test("Wallpaper opens Android's wallpaper settings", async () => {
+  const app = await renderSettings();
+
+  await app.pressButton('Wallpaper');
+
+  expect(app.phone.dialogs.getOpenDialog()?.title).toBe('Wallpaper');
+});

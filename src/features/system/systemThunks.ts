@@ -1,7 +1,9 @@
+import { i18n } from '../../i18n/i18n';
 import { clockUpdated } from '../../store/events';
-import type { AppThunk } from '../../store/types';
+import type { AppThunk, AsyncThunk } from '../../store/types';
 import { runDetached } from '../../utils/logError';
 import { selectIsGranted } from '../permissions/permissionsSlice';
+import { showToastOnFailure } from '../toast/toastThunks';
 
 export const refreshClock =
   (): AppThunk =>
@@ -17,3 +19,10 @@ export const lockScreen =
       runDetached('Locking the screen', screenLock.lockScreen());
     }
   };
+
+export const openWallpaperSettings =
+  (): AsyncThunk<boolean> =>
+  (dispatch, _getState, { permissions }) =>
+    dispatch(
+      showToastOnFailure(permissions.openWallpaperSettings(), i18n.t('settings.wallpaperFailed')),
+    );

@@ -8,6 +8,8 @@ export const settings = {
     dynamicColorHint: 'Match your wallpaper',
     dynamicColorInMonochrome: 'Shows when the theme is not Mono',
     dynamicColorUnavailable: 'Needs Android 12 or later',
+    wallpaper: 'Wallpaper',
+    wallpaperFailed: "Couldn't open the wallpaper settings",
     options: {
       font: 'Font',
       keypadColor: 'Keypad colour',

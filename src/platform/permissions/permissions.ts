@@ -23,4 +23,5 @@ export const permissions: Permissions = {
   requestPermission: (name) => callNative(() => requestPermission(permissionSystem, name)),
   openLauncherAppInfo: () => callNative(() => NativePermissions.openSettingsPage('appInfo')),
   openSystemSettings: () => callNative(() => NativePermissions.openSettingsPage('system')),
+  openWallpaperSettings: () => callNative(() => NativePermissions.openSettingsPage('wallpaper')),
 };

@@ -14,6 +14,7 @@ import { selectSettings } from '../../features/settings/settingsSelectors';
 import { settingsChanged } from '../../features/settings/settingsSlice';
 import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { selectAppearance } from '../../features/system/systemSlice';
+import { openWallpaperSettings } from '../../features/system/systemThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { THEME_NAMES, type ThemeName } from '../../theme/createTheme';
 import { SPACING } from '../../theme/scales';
@@ -73,6 +74,11 @@ export function AppearanceSection() {
             onChange={handleThemeChange}
           />
         </View>
+        <ListRow
+          title={t('settings.wallpaper')}
+          hasChevron
+          onPress={() => void dispatch(openWallpaperSettings())}
+        />
         <SwitchRow
           title={t('settings.dynamicColor')}
           subtitle={getDynamicColorHint()}
