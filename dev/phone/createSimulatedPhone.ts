@@ -88,10 +88,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions = {}) {
   const media = createFakeMediaSessions(context, packages, permissions, notifications, clock);
   const screenLock = createFakeScreenLock(permissions, foreground);
   const security = createFakeDeviceSecurity(context, dialogs);
-  const secureStorage = createFakeSecureStorage(context, disk, dialogs, {
-    isLocked: foreground.isScreenLocked,
-    hasScreenLock: security.controls.hasScreenLock,
-  });
+  const secureStorage = createFakeSecureStorage(context, disk, dialogs, foreground.isScreenLocked);
   const timerAlerts = createFakeTimerAlerts(context, permissions, clock);
   const widgetHost = createFakeWidgetHost(context, packages, dialogs);
   const views = createFakeNativeViews(widgetHost.controls.getBoundWidget);

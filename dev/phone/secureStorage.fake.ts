@@ -18,17 +18,12 @@ interface BiometryState {
   sentinel: { isProtected: boolean } | null;
 }
 
-interface Keyguard {
-  isLocked: () => boolean;
-  hasScreenLock: () => boolean;
-}
-
-/** The keystore is that of Android 12 to 14: its keys need a screen lock, and the phone unlocked. */
+/** As on a phone, the keystore's keys are unusable while the screen is locked. */
 export function createFakeSecureStorage(
   context: PhoneContext,
   disk: Disk,
   dialogs: SystemDialogs,
-  keyguard: Keyguard,
+  isScreenLocked: () => boolean,
 ) {
   const values = createFakeKeyValueStorage(context, disk, 'secureStorage');
   const state = context.createState<BiometryState>('biometry', {
@@ -37,9 +32,7 @@ export function createFakeSecureStorage(
   });
 
   function assertKeyUsable(): void {
-    if (keyguard.isLocked() || !keyguard.hasScreenLock()) {
-      throw new ServiceError('UNKNOWN', 'The key requires an unlocked phone with a screen lock');
-    }
+    if (isScreenLocked()) throw new ServiceError('UNKNOWN', 'The key requires an unlocked phone');
   }
 
   async function authenticateUser(

@@ -93,6 +93,7 @@ test('a reset from Change passkey closes the vault', async () => {
   const app = await renderWithHiddenApp();
   await openVault(app);
   app.phone.security.setScreenLockEnabled(false);
+  app.phone.faults.failNextCall('secureStorage.getItem');
   await app.pressButton('Change passkey');
 
   await requestReset(app);

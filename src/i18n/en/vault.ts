@@ -22,8 +22,7 @@ export const vault = {
       repeatTitle: 'Enter it again',
       repeatHint: 'To be sure it was typed right.',
       mismatch: "The two didn't match. Start again.",
-      saveFailed:
-        "Couldn't save it. The phone needs free space and a screen lock. Unlock it with its PIN, then try again.",
+      saveFailed: "Couldn't save it. Try again, or free up some space.",
     },
     unlock: {
       title: 'Enter your passkey',
@@ -37,7 +36,7 @@ export const vault = {
     unreadable: {
       title: "The vault can't be opened",
       message:
-        "Your phone's secure storage could not be read, so your hidden apps stay hidden. Lock the phone, unlock it with your PIN, pattern or password, and try again.",
+        "Your phone's secure storage could not be read, so your hidden apps stay hidden. Try again, or restart the phone.",
     },
     biometrics: {
       title: 'Unlock with biometrics',
