@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/createTheme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/scales';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { SpringPressable } from './SpringPressable';
 
 const VARIANTS = {
@@ -55,7 +56,7 @@ export function Button({
         variant === 'danger' && isMonochrome && [styles.outlined, { borderColor: colors.danger }],
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[textColor]} />}
+      {isBusy && <Spinner color={textColor} />}
       {icon && !isBusy && <Icon icon={icon} size={20} color={textColor} />}
       <AppText
         variant="button"

@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { SPACING } from '../theme/scales';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { IconCircle, type IconTone } from './IconCircle';
+import { Spinner } from './Spinner';
 
 /** A window height at font scale 1. Below it, the icon would push the message out of view. */
 const MIN_HEIGHT_FOR_ICON = 400;
@@ -43,10 +44,11 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
 }
 
 export function LoadingState({ message }: { message: string }) {
-  const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-hidden size="large" color={colors.accent} style={styles.icon} />
+      <View style={styles.icon}>
+        <Spinner size="large" />
+      </View>
       <AppText color="secondaryText" align="center">
         {message}
       </AppText>

@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { DigitKey } from '../../services/LauncherWindow';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
@@ -36,6 +37,7 @@ export const DigitButton = memo(function DigitButton({
   const { keyColors } = useTheme();
   const { GradientView } = useServices().views;
   const handlePress = useCallback(() => onPress(digit), [digit, onPress]);
+  const maxScale = useWindowLayout().isCompact ? 1 : 1.1;
   const letters = hasLetters ? LETTERS[digit] : undefined;
 
   return (
@@ -44,7 +46,7 @@ export const DigitButton = memo(function DigitButton({
       <AppText
         variant="heading"
         weight="Medium"
-        maxScale={1.1}
+        maxScale={maxScale}
         style={[styles.digit, { color: keyColors.text }]}
       >
         {digit}
@@ -54,7 +56,7 @@ export const DigitButton = memo(function DigitButton({
           variant="section"
           size={11}
           weight="Medium"
-          maxScale={1.1}
+          maxScale={maxScale}
           style={[styles.letters, { color: keyColors.secondaryText }]}
         >
           {letters}

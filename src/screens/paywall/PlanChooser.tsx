@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { CheckCircle } from '../../components/CheckCircle';
 import { ListRow } from '../../components/ListRow';
+import { Spinner } from '../../components/Spinner';
 import type { Offer } from '../../features/premium/offers';
 import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import type { Plan } from '../../services/Billing';
@@ -38,10 +39,7 @@ function PlanOption({ plan, price, isSelected, isDisabled, onSelect }: PlanOptio
           price ? (
             !hasLargeText && <AppText variant="button">{price}</AppText>
           ) : (
-            <ActivityIndicator
-              aria-label={t('premium.loadingPrices')}
-              color={colors.secondaryText}
-            />
+            <Spinner color="secondaryText" label={t('premium.loadingPrices')} />
           )
         }
         disabled={isDisabled}

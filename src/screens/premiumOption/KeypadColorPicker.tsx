@@ -95,7 +95,8 @@ export function KeypadColorPicker({ color, onChange }: KeypadColorPickerProps) {
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
-  cell: { width: '20%', alignItems: 'center' },
+  // Five cells of exactly 20% can exceed the row through Yoga's rounding, and wrap after four.
+  cell: { width: '19.9%', alignItems: 'center' },
   ring: { padding: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.full },
   swatch: { width: 44, height: 44, borderWidth: 1, borderRadius: RADIUS.full },
 });

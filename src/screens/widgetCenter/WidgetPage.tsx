@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import type { WidgetSlot } from '../../features/widgets/widgetLayout';
 import { selectWidgetStatus } from '../../features/widgets/widgetsSelectors';
@@ -34,7 +35,7 @@ export function WidgetPage({ widget }: { widget: WidgetSlot }) {
 
   return (
     <View style={[styles.page, styles.placeholder, { backgroundColor: colors.card }]}>
-      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {status === 'loading' && <Spinner />}
       {status === 'missing' && <Icon icon={Unplug} size={26} color="secondaryText" />}
       {status === 'failed' && <Icon icon={CircleAlert} size={26} color="warning" />}
       {status === 'locked' && <Icon icon={Sparkles} size={26} color="accent" />}
