@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import type { Connect, Plugin } from 'vite';
 import { z } from 'zod';
 
-import { ICON_DIRECTORY, type GlyphName, type IconDesign } from './phone/appIcons';
+import type { GlyphName, IconDesign } from './phone/appIcons';
 
 const ICON_SIZE = 48;
 const IMAGE_SIZE_PX = 192;
@@ -55,7 +55,7 @@ function renderPng(requestUrl: string): Promise<Buffer> {
 }
 
 function addIconRoute({ middlewares }: { middlewares: Connect.Server }): void {
-  middlewares.use(ICON_DIRECTORY, (request, response, next) => {
+  middlewares.use('/icons', (request, response, next) => {
     renderPng(request.url ?? '').then((png) => {
       response.writeHead(200, { 'Content-Type': 'image/png', 'Cache-Control': 'max-age=3600' });
       response.end(png);

@@ -2,8 +2,6 @@ import type { icons } from 'lucide';
 
 export type GlyphName = keyof typeof icons;
 
-export const ICON_DIRECTORY = '/icons';
-
 export interface IconDesign {
   glyph: GlyphName;
   /** The background, without which the icon is a monochrome layer. */
@@ -16,5 +14,5 @@ export function createIconUri(name: string, { glyph, color, hasWorkBadge }: Icon
   const query = new URLSearchParams({ glyph });
   if (color) query.set('color', color);
   if (hasWorkBadge) query.set('hasWorkBadge', 'true');
-  return `${ICON_DIRECTORY}/${encodeURIComponent(name)}.png?${query.toString()}`;
+  return `/icons/${encodeURIComponent(name)}.png?${query.toString()}`;
 }

@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Image } from 'react-native';
 
 import { DISPLAY_SIZES, getSafeAreaMetrics } from '../../dev/phone/display';
 import { App } from '../../src/App';
@@ -22,6 +23,8 @@ async function renderWithProfiler() {
   return { ...app, handleCommit };
 }
 
+const listResultRows = () => screen.queryAllByTestId('result', { includeHiddenElements: true });
+
 /** A host element gets a new props object whenever its component renders. */
 function getTextProps(text: string): unknown {
   return screen
@@ -29,33 +32,33 @@ function getTextProps(text: string): unknown {
     .map(({ props }) => props.style as unknown)[0];
 }
 
-test("the first key press commits its results before the keypad's change", async () => {
+test.each([
+  ['the OK key', () => screen.queryByText('OK') !== null],
+  ['their icons', () => listResultRows().some((row) => row.findAllByType(Image).length > 0)],
+])('the first key press commits its results before %s', async (_part, isPartRendered) => {
   const { pressDigits, handleCommit } = await renderWithProfiler();
-  const commits: { hasResults: boolean; hasOkKey: boolean }[] = [];
+  const commits: { hasResults: boolean; hasPart: boolean }[] = [];
   handleCommit.mockImplementation(() =>
-    commits.push({
-      hasResults: screen.queryAllByTestId('result', { includeHiddenElements: true }).length > 0,
-      hasOkKey: screen.queryByText('OK') !== null,
-    }),
+    commits.push({ hasResults: listResultRows().length > 0, hasPart: isPartRendered() }),
   );
 
   await pressDigits('2');
 
   expect(commits).toEqual([
-    { hasResults: true, hasOkKey: false },
-    { hasResults: true, hasOkKey: true },
+    { hasResults: true, hasPart: false },
+    { hasResults: true, hasPart: true },
   ]);
 });
 
-test('each further key press is one React commit', async () => {
+test('a key press that adds no result is one React commit', async () => {
   const { pressDigits, advanceTime, handleCommit } = await renderWithProfiler();
-  await pressDigits('2');
+  await pressDigits('22');
   handleCommit.mockClear();
 
-  await pressDigits('252');
+  await pressDigits('52');
   await advanceTime(1000);
 
-  expect(handleCommit).toHaveBeenCalledTimes(3);
+  expect(handleCommit).toHaveBeenCalledTimes(2);
 });
 
 test.each([

@@ -25,7 +25,7 @@ interface ResultListProps {
 
 /**
  * Renders only the rows near the viewport. It is not a `FlatList`, which commits again after each
- * change of its data: a key press must be one commit, and a row of fixed height needs no measuring.
+ * change of its data. A row of fixed height needs no measuring.
  */
 export function ResultList({ digits, results, handlers }: ResultListProps) {
   const rowHeight = getResultRowHeight(useTheme());

@@ -1,4 +1,5 @@
 import Pin from 'lucide-react-native/icons/pin';
+import { memo, useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -13,7 +14,7 @@ import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 import { LABEL_FONT_SIZES } from '../../theme/typography';
 import { getItemDetail, getItemSpokenLabel } from '../library/getItemDetail';
-import { ItemIcon } from '../library/ItemIcon';
+import { ItemIcon, ROW_ICON_SIZE } from '../library/ItemIcon';
 import type { LibraryItem } from '../library/libraryItem';
 import type { ItemHandlers } from '../library/useItemHandlers';
 import type { LabelSegment } from './highlight';
@@ -49,6 +50,12 @@ function PressHighlight() {
   );
 }
 
+/** Mounts one render after its row. An image loads asynchronously anyway, and is half of a row's cost. */
+const DeferredIcon = memo(function DeferredIcon({ item }: { item: LibraryItem }) {
+  const isRowCommitted = useDeferredValue(true, false);
+  return isRowCommitted ? <ItemIcon item={item} /> : <View style={styles.iconSpace} />;
+});
+
 interface ResultRowProps {
   item: LibraryItem;
   segments: readonly LabelSegment[];
@@ -72,7 +79,7 @@ export function ResultRow({ item, segments, isPinned, isFirst, handlers }: Resul
   ];
   const content = (
     <>
-      <ItemIcon item={item} />
+      <DeferredIcon item={item} />
       <AppText
         {...getLabelOptions(theme)}
         // With a white accent, only dimming the other letters sets the matched ones apart.
@@ -129,5 +136,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   highlight: { borderRadius: RADIUS.button },
+  iconSpace: { width: ROW_ICON_SIZE },
   label: { flex: 1 },
 });
