@@ -158,6 +158,18 @@ test('the countdown says when the app was last opened', async () => {
   const app = await renderWithDelayedApp();
   await openFromResults(app);
   await openAfterCountdown(app);
+  await app.advanceTime(12 * MINUTE_MS);
+  await app.pressHome();
+
+  await openFromResults(app);
+
+  expect(screen.getByText('You last opened it 12 minutes ago.')).toBeOnTheScreen();
+});
+
+test('the time since the last launch is exact between two ticks of the system clock', async () => {
+  const app = await renderWithDelayedApp();
+  await openFromResults(app);
+  await openAfterCountdown(app);
   await app.pressHome();
   await app.advanceTime(12 * MINUTE_MS);
 

@@ -65,6 +65,17 @@ describe('the first visit', () => {
     expect(screen.getByLabelText('8 digits entered')).toBeOnTheScreen();
   });
 
+  test('says so and stays locked when the passkey cannot be saved', async () => {
+    const app = await renderFirstVisit();
+    app.phone.faults.failNextCall('secureStorage.setItem');
+
+    await enterPasskey(app, PASSKEY);
+    await enterPasskey(app, PASSKEY);
+
+    expect(screen.getByText(/^Couldn't save it/)).toBeOnTheScreen();
+    expect(isVaultOpen()).toBe(false);
+  });
+
   test('is saved on a phone with no screen lock', async () => {
     const app = await renderFirstVisit();
     app.phone.security.setScreenLockEnabled(false);
