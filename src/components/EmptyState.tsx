@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWindowLayout } from '../hooks/useWindowLayout';
+import { useScaledWindowSize } from '../hooks/useScaledWindowSize';
 import { SPACING } from '../theme/scales';
-import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { IconCircle, type IconTone } from './IconCircle';
 import { Spinner } from './Spinner';
@@ -21,8 +20,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
-  const { fontScale } = useTheme();
-  const hasRoomForIcon = useWindowLayout().height / fontScale >= MIN_HEIGHT_FOR_ICON;
+  const hasRoomForIcon = useScaledWindowSize().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={[styles.container, !hasRoomForIcon && styles.dense]}>
       {hasRoomForIcon && (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { LAYER_SPRING } from '../theme/motion';
-import { RADIUS } from '../theme/scales';
+import { DISABLED_OPACITY, RADIUS } from '../theme/scales';
 import { useTheme } from '../theme/ThemeContext';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     padding: TRACK_PADDING,
     borderRadius: RADIUS.full,
   },
-  disabled: { opacity: 0.38 },
+  disabled: { opacity: DISABLED_OPACITY },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.full },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import { CardSegment } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useHasLargeText } from '../settings/useHasLargeText';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { CodeBadge, formatLabelCode } from './CodeBadge';
 import { getItemDetail, getItemSpokenLabel } from './getItemDetail';
 import { ItemIcon } from './ItemIcon';

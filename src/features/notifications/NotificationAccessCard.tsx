@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/scales';
 import { RequestPermissionButton } from '../permissions/RequestPermissionButton';
 import { RestrictedSettingsLink } from '../permissions/RestrictedSettingsLink';
-import { useHasLargeText } from '../settings/useHasLargeText';
 
 /** The request for notification access, on a screen that has other content too. */
 export function NotificationAccessCard() {

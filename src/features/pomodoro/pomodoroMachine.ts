@@ -56,6 +56,16 @@ export function isRunning(session: PomodoroSession): session is RunningSession {
   return session.phase !== 'idle' && session.phase !== 'paused';
 }
 
+/** True when the timer waits at the first focus phase, as it does after the long break. */
+export function isAtCycleStart(session: PomodoroSession): boolean {
+  if (session.phase !== 'paused') return false;
+  return (
+    session.pausedPhase === 'focus' &&
+    session.round === 1 &&
+    session.remainingSec === session.durationSec
+  );
+}
+
 /** The phase that is running, paused, or about to start. */
 export function getPosition(session: PomodoroSession, settings: PomodoroSettings): PhasePosition {
   if (session.phase === 'idle') return createPosition('focus', 1, settings);

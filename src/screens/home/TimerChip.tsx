@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
+import { isAtCycleStart } from '../../features/pomodoro/pomodoroMachine';
 import { selectSession } from '../../features/pomodoro/pomodoroSlice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootState } from '../../store/types';
@@ -14,13 +15,7 @@ const ICONS = { break: Coffee, paused: Timer };
 function selectChipState(state: RootState): keyof typeof ICONS | null {
   const session = selectSession(state);
   if (session.phase === 'shortBreak' || session.phase === 'longBreak') return 'break';
-  if (session.phase !== 'paused') return null;
-  // After the long break the timer waits at the start of a cycle, with nothing to resume.
-  const isCycleStart =
-    session.pausedPhase === 'focus' &&
-    session.round === 1 &&
-    session.remainingSec === session.durationSec;
-  return isCycleStart ? null : 'paused';
+  return session.phase === 'paused' && !isAtCycleStart(session) ? 'paused' : null;
 }
 
 /** Leads back to a timer that is under way while the keypad is shown. */

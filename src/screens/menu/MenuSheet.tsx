@@ -16,7 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { SpringPressable } from '../../components/SpringPressable';
 import { routeReplaced } from '../../features/navigation/navigationSlice';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -39,8 +39,8 @@ const MIN_WIDTH_FOR_TILES = 290;
 
 export function MenuSheet() {
   const { t } = useTranslation();
-  const { colors, fontScale } = useTheme();
-  const hasTiles = useWindowLayout().contentWidth / fontScale >= MIN_WIDTH_FOR_TILES;
+  const { colors } = useTheme();
+  const hasTiles = useScaledWindowSize().contentWidth >= MIN_WIDTH_FOR_TILES;
   const dispatch = useAppDispatch();
 
   return (

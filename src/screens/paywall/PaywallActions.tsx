@@ -16,8 +16,8 @@ import {
   purchasePlan,
   restorePurchases,
 } from '../../features/premium/premiumThunks';
-import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLayer } from '../../hooks/useLayer';
 import type { Plan } from '../../services/Billing';
 import { RADIUS, SPACING } from '../../theme/scales';

@@ -18,10 +18,10 @@ import { selectPaywall } from '../../features/premium/paywallSlice';
 import { loadPaywall } from '../../features/premium/premiumThunks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { Plan } from '../../services/Billing';
 import { COMPACT_WINDOW_HEIGHT, SPACING } from '../../theme/scales';
-import { useTheme } from '../../theme/ThemeContext';
 import { PaywallActions } from './PaywallActions';
 import { PlanChooser } from './PlanChooser';
 
@@ -53,8 +53,8 @@ function BenefitList({ isDense }: { isDense: boolean }) {
 export function PaywallScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { height, isCompact } = useWindowLayout();
-  const { fontScale } = useTheme();
+  const { isCompact } = useWindowLayout();
+  const scaledHeight = useScaledWindowSize().height;
   const status = useAppSelector(selectPremiumStatus);
   const canBuy = useAppSelector(selectCanBuyPremium);
   const { products, operation } = useAppSelector(selectPaywall);
@@ -63,7 +63,7 @@ export function PaywallScreen() {
   const selectedOffer = offers.find(({ plan }) => plan === chosenPlan) ?? offers[0];
   const selectedPlan = selectedOffer?.plan ?? chosenPlan;
   const title = t(`premium.paywall.${status}.title`);
-  const isDense = isCompact || height / fontScale < COMPACT_WINDOW_HEIGHT;
+  const isDense = isCompact || scaledHeight < COMPACT_WINDOW_HEIGHT;
 
   useAnnouncement(title);
   useEffect(() => void dispatch(loadPaywall()), [dispatch]);

@@ -6,7 +6,7 @@ import { CheckCircle } from '../../components/CheckCircle';
 import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
 import type { Offer } from '../../features/premium/offers';
-import { useHasLargeText } from '../../features/settings/useHasLargeText';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Plan } from '../../services/Billing';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeContext';

@@ -16,8 +16,8 @@ import {
 import { openNotification } from '../../features/notifications/notificationsThunks';
 import { useNotificationAge } from '../../features/notifications/useNotificationAge';
 import { selectHasNotificationAccess } from '../../features/permissions/permissionsSlice';
-import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { PostedNotification } from '../../services/NotificationListener';
 
 function RecentRow({ notification }: { notification: PostedNotification }) {

@@ -11,7 +11,7 @@ import { MAX_TODO_LENGTH } from '../../features/todos/todo';
 import { addTodo } from '../../features/todos/todosThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { getTextErrorMessage } from '../../i18n/textErrors';
 import type { LocalDate } from '../../services/DatePicker';
 import { RADIUS, SPACING } from '../../theme/scales';
@@ -23,8 +23,8 @@ const MIN_WIDTH_FOR_DATE_LABEL = 280;
 
 export function TodoComposer() {
   const { t } = useTranslation();
-  const { colors, fontScale } = useTheme();
-  const isNarrow = useWindowLayout().contentWidth / fontScale < MIN_WIDTH_FOR_DATE_LABEL;
+  const { colors } = useTheme();
+  const isNarrow = useScaledWindowSize().contentWidth < MIN_WIDTH_FOR_DATE_LABEL;
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const [text, setText] = useState('');

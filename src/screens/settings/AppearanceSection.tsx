@@ -12,10 +12,10 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { selectIsPremium } from '../../features/premium/entitlementSlice';
 import { selectSettings } from '../../features/settings/settingsSelectors';
 import { settingsChanged } from '../../features/settings/settingsSlice';
-import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { selectAppearance } from '../../features/system/systemSlice';
 import { openWallpaperSettings } from '../../features/system/systemThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { THEME_NAMES, type ThemeName } from '../../theme/createTheme';
 import { SPACING } from '../../theme/scales';
 

@@ -8,8 +8,8 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { PERMISSION_ICONS } from '../../features/permissions/permissionIcons';
 import { selectIsGranted } from '../../features/permissions/permissionsSlice';
-import { useHasLargeText } from '../../features/settings/useHasLargeText';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { PERMISSION_NAMES, type PermissionName } from '../../services/Permissions';
 
 function PermissionRow({ permission }: { permission: PermissionName }) {

@@ -12,8 +12,7 @@ import { CHAT_TEMPLATES, type ChatTemplate } from '../../features/shortcuts/chat
 import type { ShortcutFormValues } from '../../features/shortcuts/shortcutForm';
 import { pickContact } from '../../features/shortcuts/shortcutsThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { useTheme } from '../../theme/ThemeContext';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { FormField } from './FormField';
 
 const CHAT_INPUTS = {
@@ -80,8 +79,7 @@ export function ChatFields() {
   const { clearErrors } = useFormContext<ShortcutFormValues>();
   const { field } = useController<ShortcutFormValues, 'chatTemplate'>({ name: 'chatTemplate' });
   const { labelKey, inputMode } = CHAT_INPUTS[field.value];
-  const { contentWidth } = useWindowLayout();
-  const { fontScale } = useTheme();
+  const { contentWidth } = useScaledWindowSize();
 
   const handleTemplateChange = (template: ChatTemplate) => {
     field.onChange(template);
@@ -97,7 +95,7 @@ export function ChatFields() {
           label: t(`shortcuts.templates.${value}`),
         }))}
         value={field.value}
-        maxColumnCount={contentWidth < TEMPLATE_ROW_WIDTH * fontScale ? 3 : undefined}
+        maxColumnCount={contentWidth < TEMPLATE_ROW_WIDTH ? 3 : undefined}
         onChange={handleTemplateChange}
       />
       <FormField
